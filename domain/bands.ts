@@ -1,0 +1,12 @@
+/** A category that begins at `from` (inclusive) and ends where the next band begins. */
+export type Band<Category extends string> = { category: Category; from: number };
+
+/** Ascending by `from`. The first band also covers every value below it. */
+export type Bands<Category extends string> = readonly [Band<Category>, ...Band<Category>[]];
+
+export function findBand<BandType extends Band<string>>(
+  value: number,
+  bands: readonly [BandType, ...BandType[]],
+): BandType {
+  return bands.findLast((band) => value >= band.from) ?? bands[0];
+}

@@ -1,0 +1,5 @@
+jest.mock('expo-haptics');
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

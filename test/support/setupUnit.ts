@@ -1,0 +1,9 @@
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: 20270108, numRuns: 300 });
+
+setTimeZone('UTC');
+afterEach(() => {
+  setTimeZone('UTC');
+  jest.restoreAllMocks();
+});

@@ -1,0 +1,58 @@
+import type { RewriteRule } from '../rewriteRules';
+
+/** Removes survey notes, and details that change none of the nutrients that the app shows. */
+export const REMOVAL_RULES: RewriteRule[] = [
+  /\((includes?|may have|not previously|approx|liquid |n x|ribs \d|bulb and|peach|danish|primary|most common|non-chem|European type|small-|jumbo)[^)]*\)/gi,
+  /\((glandless|decorticated|globe or french|all flavors|low.moisture|arm and blade|shank and sirloin|chops or roasts|fat free (or|and) skim|boiling water[^)]*)\)/gi,
+  /\([^)]*,[^)]*\)/g,
+  /, (mixed species|all (commercial )?(varieties|types|styles|areas)|year round average|single brand|composite|household|unspecified[^,]*|includes [^,]*|NFS)(?=,|$)/g,
+  /, (regular( pack| and quick)?|commercial|common|fluid|cultured|sulfured|salad or cooking|standard-type|extruded|in-store bakery|variety of brands|generic|all)(?=,|$)/g,
+  /,? commercially prepared|, ready.to.(serve|drink|bake or -fry)|,? as (purchased|packaged)/gi,
+  /, (made with )?(un)?enriched( flour)?|, (un)?bleached|, (not |un)fortified|, degermed|, bolted/g,
+  /,? (with|without|and without) (added )?(vitamins? [A-E]\b|ascorbic acid|calcium|ca prop)( propionate)?((,| and|, and) (calcium|potassium|(vitamins? )?[A-E]\d*\b))*/g,
+  /, (fortified with (vitamin|calcium).*|vitamin D fortified|calcium.fortified)/g,
+  /, prepared with (calcium sulfate|nigari).*|, \d+ grams protein per 8 ounce/g,
+  /, salt (not )?added in processing|, par fried|, (dry|moist) heat/g,
+].map((pattern) => [pattern, '']);
+
+/** Replaces laboratory terms with kitchen terms. */
+export const WORDING_RULES: RewriteRule[] = [
+  [/pan-broil(ed)?|fast fried|pan fried/, 'pan-fried'],
+  [/broiled/, 'grilled'],
+  [/cooked, microwave\b/, 'microwaved'],
+  [
+    /\bcooked, (?=boiled|roasted|baked|grilled|braised|steamed|(pan-|stir-)?fried|stewed|simmered|microwaved|pan-browned|(fast|slow) roasted)/,
+    '',
+  ],
+  [/boiled,? (and )?drained(, or baked)?/, 'boiled'],
+  [/(?<=(boiled|cooked|baked|steamed|microwaved|fried).*),? without (added )?salt/, ''],
+  [/,? (without (added )?salt( added)?|no salt added)/, ', unsalted'],
+  [/,? with (added )?salt( added)?/, ', salted'],
+  [/solids? (and|&) liquids?|total can contents/, 'with liquid'],
+  [/drained,? solids?/, 'drained'],
+  [/rinsed (in|with) tap water/, 'rinsed'],
+  [/canned, ([a-z ]*(?:syrup|water|juice|brine))( pack)?(?=,|$)/, 'canned in $1'],
+  [/, ([a-z ]*(?:syrup|water|juice)) pack\b/, ', in $1'],
+  [/mature seeds, sprouted/, 'sprouted'],
+  [/\bmature seeds, raw/, 'dry, raw'],
+  [/, mature( seeds)?\b/, ','],
+  [/immature seeds/, 'fresh'],
+  [/flesh and skin/, 'with skin'],
+  [/, flesh(?=,|$)/, ', peeled'],
+  [/home.prepared( from recipe)?|prepared.from.recipe|home recipe/, 'homemade'],
+  [/prepared with (equal volume )?/, 'made with '],
+  [/diluted with 3 volumes? water/, 'diluted'],
+  [/unprepared|not prepared/, 'uncooked'],
+  [/pasteurized process/, 'processed'],
+  [/(frozen|canned) entree/, '$1'],
+  [/special dietary|dietetic/, 'diet'],
+  [/standard snack-type/, 'snack'],
+  [/yeast-leavened/, 'yeast'],
+  [/(hard|soft) type/, '$1'],
+  [/milkfat/, 'fat'],
+  [/approximately /, ''],
+  [/nonfat or fat free|non-?fat|fat free/g, 'fat-free'],
+  [/\blow ?fat/g, 'low-fat'],
+  [/reduced fat/g, 'reduced-fat'],
+  [/, \(/g, ' ('],
+];

@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { calculateRelevance, type DocumentTerms } from './ranking';
+import { getQueryAlternatives, removeStopWords } from './queryAlternatives';
+import { calculateRelevance, calculateTermRelevance } from './ranking';
 import { findFuzzyTermMatches, findTermMatches, type TermMatches } from './termMatching';
 import { processInSlices } from './timeSlices';
 import { tokenizeLabels, tokenizeText } from './tokenize';
@@ -11,7 +12,7 @@ export type SearchDocument = {
   brand?: string | null;
   /** Other names of the food. Each ranks like the name. */
   aliases?: readonly string[];
-  /** Added to the relevance, which ranges from 0 to 10. */
+  /** Added to the relevance, which ranges from 0 to 11. */
   boost?: number;
 };
 
@@ -25,14 +26,28 @@ export type FoodIndex = {
   searchIds(query: string): string[];
 };
 
-type IndexEntry = DocumentTerms & { document: SearchDocument };
-type SearchResult = { id: string; name: string; score: number };
+type IndexEntry = {
+  document: SearchDocument;
+  /** Every term that finds the document. */
+  terms: string[];
+  /** The terms of its base name and of each alias. */
+  labels: string[][];
+  /** Orders equal scores: the shorter name first, then the earlier insertion. */
+  tieBreaker: number;
+};
 
-const STOP_WORDS = new Set(['and', 'in', 'of', 'the', 'with']);
+type SearchResult = { id: string; score: number; tieBreaker: number };
+
+// Bounds the work for pasted text.
+const MAX_QUERY_TERM_COUNT = 12;
+
+const INSERTION_INDEX_LIMIT = 1_000_000;
 
 export function createFoodIndex(): FoodIndex {
   const entriesById = new Map<string, IndexEntry>();
-  const entriesByTerm = new SearchableMap<Set<IndexEntry>>();
+  // Each entry maps to its relevance for a query of exactly that term.
+  const entriesByTerm = new SearchableMap<Map<IndexEntry, number>>();
+  let insertionCount = 0;
   let lastSync = Promise.resolve();
 
   function removeEntry(entry: IndexEntry): void {
@@ -49,9 +64,12 @@ export function createFoodIndex(): FoodIndex {
     if (previousEntry?.document === document) return;
     if (previousEntry) removeEntry(previousEntry);
 
-    const entry = createEntry(document);
+    const entry = createEntry(document, insertionCount++);
     entriesById.set(document.id, entry);
-    for (const term of entry.terms) entriesByTerm.fetch(term, () => new Set()).add(entry);
+    for (const term of entry.terms) {
+      const entries = entriesByTerm.fetch(term, () => new Map());
+      entries.set(entry, calculateTermRelevance(entry.labels, term));
+    }
   }
 
   async function applyDocuments(documents: readonly SearchDocument[]): Promise<void> {
@@ -61,26 +79,46 @@ export function createFoodIndex(): FoodIndex {
     await processInSlices(documents, upsertDocument);
   }
 
-  /** The entries that match every query term. */
-  function findEntries(queryMatches: TermMatches[]): IndexEntry[] {
-    let intersection: Set<IndexEntry> | undefined;
-    for (const matches of queryMatches) {
-      const entries = new Set<IndexEntry>();
-      for (const term of matches.keys()) {
-        for (const entry of entriesByTerm.get(term) ?? []) {
-          if (!intersection || intersection.has(entry)) entries.add(entry);
-        }
-      }
-      intersection = entries;
-    }
-    return [...(intersection ?? [])];
+  /** The entries that match every query term, each with the sum of its best match qualities. */
+  function findEntries(queryMatches: TermMatches[]): Map<IndexEntry, number> {
+    let qualitySums = new Map<IndexEntry, number>();
+    queryMatches.forEach((matches, termIndex) => {
+      const nextSums = new Map<IndexEntry, number>();
+      matches.forEach((quality, term) => {
+        entriesByTerm.get(term)?.forEach((_relevance, entry) => {
+          const previousSum = termIndex === 0 ? 0 : qualitySums.get(entry);
+          if (previousSum === undefined) return;
+          nextSums.set(entry, Math.max(previousSum + quality, nextSums.get(entry) ?? 0));
+        });
+      });
+      qualitySums = nextSums;
+    });
+    return qualitySums;
   }
 
-  function searchTerms(queryTerms: string[], findMatches: typeof findTermMatches): SearchResult[] {
-    const queryMatches = queryTerms.map((term) => findMatches(entriesByTerm, term));
-    return findEntries(queryMatches).map((entry) =>
-      createResult(entry, calculateRelevance(entry, queryTerms, queryMatches)),
-    );
+  /** Uses the relevance stored at indexing, since one letter can match half of the documents. */
+  function searchSingleTerm(matches: TermMatches): SearchResult[] {
+    const relevances = new Map<IndexEntry, number>();
+    matches.forEach((quality, term) => {
+      entriesByTerm.get(term)?.forEach((relevance, entry) => {
+        relevances.set(entry, Math.max(quality * relevance, relevances.get(entry) ?? 0));
+      });
+    });
+    const results: SearchResult[] = [];
+    relevances.forEach((relevance, entry) => results.push(createResult(entry, relevance)));
+    return results;
+  }
+
+  function searchTerms(terms: string[], findMatches: typeof findTermMatches): SearchResult[] {
+    const query = { terms, matches: terms.map((term) => findMatches(entriesByTerm, term)) };
+    const [firstMatches] = query.matches;
+    if (firstMatches && terms.length === 1) return searchSingleTerm(firstMatches);
+
+    const results: SearchResult[] = [];
+    findEntries(query.matches).forEach((qualitySum, entry) => {
+      results.push(createResult(entry, calculateRelevance(entry.labels, qualitySum, query)));
+    });
+    return results;
   }
 
   function searchSubstring(text: string): SearchResult[] {
@@ -91,12 +129,19 @@ export function createFoodIndex(): FoodIndex {
 
   function findResults(query: string): SearchResult[] {
     if (query === '') return [];
-    const queryTerms = removeStopWords(tokenizeText(query));
+    const distinctTerms = [...new Set(tokenizeText(query))];
+    const queryTerms = removeStopWords(distinctTerms).slice(0, MAX_QUERY_TERM_COUNT);
     // A query of only punctuation, such as "%", has no terms.
     if (queryTerms.length === 0) return searchSubstring(query);
 
     const results = searchTerms(queryTerms, findTermMatches);
-    return results.length > 0 ? results : searchTerms(queryTerms, findFuzzyTermMatches);
+    if (results.length > 0) return results;
+
+    for (const terms of getQueryAlternatives(queryTerms, (term) => entriesByTerm.has(term))) {
+      const alternativeResults = searchTerms(terms, findTermMatches);
+      if (alternativeResults.length > 0) return alternativeResults;
+    }
+    return searchTerms(queryTerms, findFuzzyTermMatches);
   }
 
   return {
@@ -111,27 +156,22 @@ export function createFoodIndex(): FoodIndex {
   };
 }
 
-function createEntry(document: SearchDocument): IndexEntry {
+function createEntry(document: SearchDocument, insertionIndex: number): IndexEntry {
   const { name, brand, aliases = [] } = document;
   const terms = new Set(tokenizeText([name, brand ?? '', ...aliases].join(' ')));
   return {
     document,
     terms: [...terms],
     labels: tokenizeLabels(name, aliases).map(removeStopWords),
+    tieBreaker: name.length * INSERTION_INDEX_LIMIT + insertionIndex,
   };
 }
 
-/** Returns `terms` unchanged when all are stop words, since "in" may be the start of "instant". */
-function removeStopWords(terms: string[]): string[] {
-  const significantTerms = terms.filter((term) => !STOP_WORDS.has(term));
-  return significantTerms.length > 0 ? significantTerms : terms;
-}
-
-function createResult({ document }: IndexEntry, relevance: number): SearchResult {
-  return { id: document.id, name: document.name, score: relevance + (document.boost ?? 0) };
+function createResult({ document, tieBreaker }: IndexEntry, relevance: number): SearchResult {
+  return { id: document.id, score: relevance + (document.boost ?? 0), tieBreaker };
 }
 
 function compareResults(first: SearchResult, second: SearchResult): number {
   if (first.score !== second.score) return first.score > second.score ? -1 : 1;
-  return first.name.length - second.name.length || (first.id < second.id ? -1 : 1);
+  return first.tieBreaker - second.tieBreaker;
 }

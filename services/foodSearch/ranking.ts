@@ -1,37 +1,48 @@
 import type { TermMatches } from './termMatching';
 
-export type DocumentTerms = {
-  /** Every term that finds the document. */
-  terms: string[];
-  /** The terms of its base name and of each alias. */
-  labels: string[][];
+export type ParsedQuery = { terms: string[]; matches: TermMatches[] };
+
+const WEIGHTS = {
+  /** How exactly the query terms match, anywhere in the document. */
+  matchQuality: 4,
+  /** How much of a label the query covers. */
+  labelCoverage: 5,
+  /** How much of the query that label covers. */
+  queryCoverage: 1,
+  /** Separates labels with the same terms, such as "milk chocolate" and "chocolate milk". */
+  exactPhrase: 1,
 };
 
-const QUERY_MATCH_WEIGHT = 4;
-const LABEL_COVERAGE_WEIGHT = 5;
-// Separates labels with the same terms, such as "milk chocolate" and "chocolate milk".
-const EXACT_PHRASE_BONUS = 1;
-
 /**
- * Scores how well a document matches each query term, and how much of a label the query covers.
- * Coverage puts the plain food first: "egg" covers all of "Egg", half of "Egg noodles" and none
- * of "Bagels, egg".
+ * Label coverage puts the plain food first: "egg" covers all of "Egg", half of "Egg noodles" and
+ * none of "Bagels, egg". `qualitySum` adds the document's best match for each query term.
  */
 export function calculateRelevance(
-  document: DocumentTerms,
-  queryTerms: string[],
-  queryMatches: TermMatches[],
+  labels: string[][],
+  qualitySum: number,
+  query: ParsedQuery,
 ): number {
-  let labelCoverage = 0;
-  for (const label of document.labels) {
-    labelCoverage = Math.max(labelCoverage, sumMatchQuality(label, queryMatches) / label.length);
+  let bestLabelScore = 0;
+  for (const label of labels) bestLabelScore = Math.max(bestLabelScore, scoreLabel(label, query));
+  return (WEIGHTS.matchQuality * qualitySum) / query.terms.length + bestLabelScore;
+}
+
+/** The relevance for a query of exactly `term`. An inexact match scales it by its quality. */
+export function calculateTermRelevance(labels: string[][], term: string): number {
+  return calculateRelevance(labels, 1, { terms: [term], matches: [new Map([[term, 1]])] });
+}
+
+function scoreLabel(label: string[], query: ParsedQuery): number {
+  let qualitySum = 0;
+  for (const matches of query.matches) {
+    let bestQuality = 0;
+    for (const term of label) bestQuality = Math.max(bestQuality, matches.get(term) ?? 0);
+    qualitySum += bestQuality;
   }
-  const queryMatch = sumMatchQuality(document.terms, queryMatches) / queryMatches.length;
-  const hasExactPhrase = document.labels.some((label) => isSamePhrase(label, queryTerms));
   return (
-    QUERY_MATCH_WEIGHT * queryMatch +
-    LABEL_COVERAGE_WEIGHT * Math.min(labelCoverage, 1) +
-    (hasExactPhrase ? EXACT_PHRASE_BONUS : 0)
+    WEIGHTS.labelCoverage * Math.min(qualitySum / label.length, 1) +
+    (WEIGHTS.queryCoverage * qualitySum) / query.terms.length +
+    (isSamePhrase(label, query.terms) ? WEIGHTS.exactPhrase : 0)
   );
 }
 
@@ -41,15 +52,4 @@ function isSamePhrase(label: string[], queryTerms: string[]): boolean {
     label.length === queryTerms.length &&
     label.every((term, index) => term === queryTerms[index])
   );
-}
-
-/** Sums, over the query terms, the quality of the best match among `terms`. */
-function sumMatchQuality(terms: string[], queryMatches: TermMatches[]): number {
-  let sum = 0;
-  for (const matches of queryMatches) {
-    let bestQuality = 0;
-    for (const term of terms) bestQuality = Math.max(bestQuality, matches.get(term) ?? 0);
-    sum += bestQuality;
-  }
-  return sum;
 }

@@ -1,6 +1,8 @@
 const PLURAL_SUFFIXES = [
   ['', 's'],
   ['o', 'oes'],
+  // An incomplete plural: "potatoe".
+  ['o', 'oe'],
   ['ch', 'ches'],
   ['sh', 'shes'],
   ['x', 'xes'],
@@ -23,7 +25,9 @@ const SYNONYM_GROUPS = [
   ['eggplant', 'aubergine'],
   ['fillet', 'filet'],
   ['flavor', 'flavour'],
+  ['lasagna', 'lasagne'],
   ['omelet', 'omelette'],
+  ['pita', 'pitta'],
   ['rutabaga', 'swede'],
   ['shrimp', 'prawn'],
   ['skim', 'skimmed'],
@@ -44,6 +48,9 @@ const IMPLIED_TERMS = new Map([
   ['fresh', ['raw']],
   ['mince', ['ground']],
   ['minced', ['ground']],
+  ['zest', ['peel']],
+  ['wholemeal', ['whole']],
+  ['coke', ['cola']],
 ]);
 
 /** The term with its possible singular and plural forms. Some of them are not real words. */

@@ -6,8 +6,9 @@ import {
   type NutrientsPer100g,
 } from '../nutrients';
 
-// Labels of one food differ by brand and recipe, and in whether carbohydrate includes fibre.
-const RELATIVE_TOLERANCE = 0.35;
+/** Two brands of one food are at most this far apart. */
+export const MAX_VALUE_DISTANCE = 0.35;
+
 // Keeps a difference of a few kcal from separating two low-energy foods.
 const MIN_REFERENCE_KCAL = 60;
 
@@ -20,18 +21,30 @@ export function calculateShareDistance(first: NutrientsPer100g, second: Nutrient
   );
 }
 
-/** The difference between the values per 100 g, as a fraction of the higher energy. */
-export function calculateValueDistance(first: NutrientsPer100g, second: NutrientsPer100g): number {
-  const macroDifferenceKcal = MACROS.reduce(
+/**
+ * How far a product's values are from a USDA food's, as a fraction of the higher energy. USDA
+ * carbohydrate includes fibre and a European label's does not, so the closer reading counts.
+ */
+export function calculateValueDistance(
+  product: NutrientsPer100g,
+  usdaFood: NutrientsPer100g,
+): number {
+  const withoutFibre = { ...usdaFood, carbs100: usdaFood.carbs100 - (usdaFood.fibre100 ?? 0) };
+  const macroDifferenceKcal = Math.min(
+    sumMacroDifferenceKcal(product, usdaFood),
+    sumMacroDifferenceKcal(product, withoutFibre),
+  );
+  const differenceKcal = Math.max(
+    macroDifferenceKcal,
+    Math.abs(product.kcal100 - usdaFood.kcal100),
+  );
+  return differenceKcal / Math.max(product.kcal100, usdaFood.kcal100, MIN_REFERENCE_KCAL);
+}
+
+function sumMacroDifferenceKcal(first: NutrientsPer100g, second: NutrientsPer100g): number {
+  return MACROS.reduce(
     (sum, macro) =>
       sum + Math.abs(first[`${macro}100`] - second[`${macro}100`]) * KCAL_PER_GRAM[macro],
     0,
   );
-  const differenceKcal = Math.max(macroDifferenceKcal, Math.abs(first.kcal100 - second.kcal100));
-  return differenceKcal / Math.max(first.kcal100, second.kcal100, MIN_REFERENCE_KCAL);
-}
-
-/** Whether both sets of values could describe the same food. */
-export function hasSimilarValues(first: NutrientsPer100g, second: NutrientsPer100g): boolean {
-  return calculateValueDistance(first, second) <= RELATIVE_TOLERANCE;
 }

@@ -30,7 +30,7 @@ const MAX_KCAL_RATIO = 2;
 const KCAL_ALLOWANCE_PER_100G = 15;
 
 // Within a family, skim milk is a real swap for whole milk, but unsalted butter for butter is not.
-const NEAR_DUPLICATE_KCAL_RATIO: Range = { min: 0.75, max: 1 / 0.75 };
+const MIN_VARIANT_DIFFERENCE = { fraction: 0.25, kcal100: 15 };
 
 /** Added to the share distance, which ranges from 0 to 1. */
 const PENALTIES = { weightDoubling: 0.12, relatedRole: 0.2, nonStaple: 0.1, repeatedRole: 0.06 };
@@ -51,9 +51,11 @@ export function selectSwaps(
     .filter((candidate) => canReplace(profile, candidate.profile))
     .filter((candidate) => !isNearDuplicate(request.original, profile, candidate))
     .flatMap((candidate) => createPracticalSwap(request, profile, candidate) ?? [])
-    .sort(COMPARATORS.closest);
+    .sort(COMPARATORS[request.order]);
+  // The order selects the member of each family: skim milk for fewer kcal, 2% milk for closest.
+  const distinctSwaps = keepFirstOfEachFamily(swaps).sort(COMPARATORS.closest);
 
-  return penalizeRepeatedRoles(keepFirstOfEachFamily(swaps))
+  return penalizeRepeatedRoles(distinctSwaps)
     .sort(COMPARATORS.closest)
     .slice(0, SHORTLIST_LENGTH)
     .sort(COMPARATORS[request.order])
@@ -71,10 +73,13 @@ function isNearDuplicate(
   candidate: SwapCandidate,
 ): boolean {
   if (candidate.food.usdaNumber === original.usdaNumber) return true;
-  const kcalRatio = candidate.food.kcal100 / original.kcal100;
-  return (
-    isSameFamily(profile, candidate.profile) && isInRange(kcalRatio, NEAR_DUPLICATE_KCAL_RATIO)
+  if (!isSameFamily(profile, candidate.profile)) return false;
+  const higherKcal = Math.max(original.kcal100, candidate.food.kcal100);
+  const minDifference = Math.max(
+    higherKcal * MIN_VARIANT_DIFFERENCE.fraction,
+    MIN_VARIANT_DIFFERENCE.kcal100,
   );
+  return Math.abs(original.kcal100 - candidate.food.kcal100) < minDifference;
 }
 
 /** Null when the candidate has no equivalent amount, or an impractical one. */

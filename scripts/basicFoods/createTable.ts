@@ -51,10 +51,10 @@ export function serializeTable(entries: readonly TableEntry[]): string {
 }
 
 function createEverydayTableEntry(source: UsdaFood, everydayFood: EverydayFood): TableEntry {
-  const { name, role, family, aliases, isStaple } = everydayFood;
+  const { name, role, family, aliases, tier } = everydayFood;
   return {
     food: createFood(source, name),
-    tier: isStaple ? TIERS.staple : TIERS.everyday,
+    tier,
     profile: createProfile(name, role, family),
     aliases,
   };

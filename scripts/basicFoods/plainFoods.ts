@@ -12,10 +12,10 @@ const GENERIC_ABBREVIATIONS = /includes USDA|BBQ|NFS\b/g;
 const EXCLUDED_PATTERNS = [
   /[A-Z]{3,}/,
   // Brands that are not in capitals.
-  /Reddi Wip|Muscle Milk|Creamsicle|Propel|Powerade|Pockets|Ready Crust|\bhain\b|V8|Oscar Mayer/i,
+  /Reddi Wip|Muscle Milk|Creamsicle|Propel|Powerade|Pockets|Ready Crust|\bhain\b|Cornnuts|Incaparina/i,
   /restaurant|fast.food|school|\binfant|babyfood|\bchild\b|Milk, human/i,
   // Not sold to home cooks.
-  /industrial|^USDA Commodity|mechanically|Not manufactured|ultraviolet|glucose reduced/i,
+  /industrial|^USDA Commodity|mechanically|Not manufactured|from item \d|ultraviolet|glucose reduced/i,
   /^Shortening(?!.*household)|^Milk, (filled|producer)|lauric acid|olestra/i,
   /(external|seam|intermuscular|subcutaneous) fat|carcass|manufacturing beef/i,
 ];

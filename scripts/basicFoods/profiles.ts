@@ -35,7 +35,8 @@ const DEFAULT_STATES: Partial<Record<FoodRole, PreparationState>> = {
   berry: 'raw',
   cereal: 'raw',
   sausage: 'cooked',
-  plantProtein: 'ready',
+  tofu: 'ready',
+  meatAlternative: 'ready',
 };
 
 /** Null when `role` is null, or requires a state that `name` does not give. */

@@ -91,7 +91,8 @@ const RULES_BY_GROUP: Record<string, RoleRule[]> = {
     [/^Peanuts/, 'nut'],
     [/^Soymilk/, 'milk'],
     [/^Soy sauce/, 'seasoningSauce'],
-    [/^(Tofu, (?!dried|salted)|Tempeh)/, 'plantProtein'],
+    [/^Tofu, (?!dried|salted)/, 'tofu'],
+    [/^(Tempeh|Vegetarian|(Chicken|Meatballs), meatless)/, 'meatAlternative'],
     [/mature|^Refried/, 'legume'],
   ],
   [GROUP_CODES.nuts]: [
@@ -119,7 +120,7 @@ const RULES_BY_GROUP: Record<string, RoleRule[]> = {
     [/dry mix(?!.*prepared)/, null],
     [/^(Sugars|Syrups?),/, 'sweetener'],
     [/^(Jams|Jellies)/, 'jam'],
-    [/^(Candies, (milk |dark |sweet )?chocolate|Chocolate,)/, 'chocolate'],
+    [/^(Candies, (milk |dark |(semi)?sweet )?chocolate|Chocolate,)/, 'chocolate'],
     [/^(Ice creams|Frozen|Puddings)/, 'chilledDessert'],
   ],
   [GROUP_CODES.snacks]: [

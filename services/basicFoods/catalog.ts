@@ -22,6 +22,7 @@ export type BasicFoodCatalog = {
 const TIER_BOOSTS: Record<Tier, number> = {
   [TIERS.staple]: 3.6,
   [TIERS.everyday]: 3,
+  [TIERS.specialty]: 3,
   [TIERS.surveyed]: 0.3,
   [TIERS.other]: 0,
 };
@@ -41,14 +42,14 @@ export async function createBasicFoodCatalog(): Promise<BasicFoodCatalog> {
     const boost = TIER_BOOSTS[tier] - everydayEntries.length * BOOST_DECREMENT_PER_ROW;
     entriesByNumber.set(food.usdaNumber, entry);
     documents.push({ id: food.usdaNumber, name: food.name, aliases, boost });
-    if (tier <= TIERS.everyday) everydayEntries.push(createEverydayEntry(entry));
+    if (tier <= TIERS.specialty) everydayEntries.push(createEverydayEntry(entry));
   });
 
   const index = createFoodIndex();
   await index.syncDocuments(documents);
 
   const candidates = everydayEntries.flatMap(({ food, profile, tier }) =>
-    profile ? { food, profile, isStaple: tier === TIERS.staple } : [],
+    profile && tier !== TIERS.specialty ? { food, profile, isStaple: tier === TIERS.staple } : [],
   );
 
   function getFood(usdaNumber: string): BasicFood | undefined {

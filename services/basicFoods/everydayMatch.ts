@@ -1,43 +1,14 @@
 import type { FoodSnapshot } from '@/domain/food';
 import type { PreparationState } from '@/domain/suggestions/culinaryProfile';
-import { calculateValueDistance, hasSimilarValues } from '@/domain/suggestions/nutrientDistance';
+import { calculateValueDistance, MAX_VALUE_DISTANCE } from '@/domain/suggestions/nutrientDistance';
+import { isDescriptor } from '@/services/foodSearch/descriptors';
 import { getEquivalentTerms } from '@/services/foodSearch/termVariants';
-import { tokenizeLabels, tokenizeText } from '@/services/foodSearch/tokenize';
+import { getBaseName, tokenizeLabels, tokenizeText } from '@/services/foodSearch/tokenize';
 
 import { parsePreparationState } from './preparationState';
 import type { TableEntry } from './tableRow';
 
 export type EverydayEntry = TableEntry & { labels: string[][] };
-
-// Each makes a different food of an ingredient: orange soda has the values of an orange.
-const PRODUCT_TYPE_TERMS = [
-  'bar',
-  'cake',
-  'candy',
-  'cookie',
-  'curry',
-  'dressing',
-  'drink',
-  'flour',
-  'juice',
-  'nectar',
-  'pie',
-  'pizza',
-  'powder',
-  'pudding',
-  'salad',
-  'sandwich',
-  'sauce',
-  'shake',
-  'smoothie',
-  'soda',
-  'sorbet',
-  'soup',
-  'tea',
-  'vinegar',
-  'water',
-  'yogurt',
-];
 
 // The food in "Tuna in olive oil" is tuna.
 const ACCOMPANIMENT_PATTERN = /\s(in|with)\s.*/i;
@@ -56,21 +27,29 @@ export function findEverydayMatch(
 ): EverydayEntry | undefined {
   const mainName = product.name.replace(ACCOMPANIMENT_PATTERN, '');
   const nameTerms = new Set(tokenizeText(mainName).flatMap(getEquivalentTerms));
-  const typeTerms = PRODUCT_TYPE_TERMS.filter((term) => nameTerms.has(term));
+  const headTerms = getHeadTerms(mainName);
   const state = parsePreparationState(product.name);
 
-  const matches = entries.flatMap((entry) => {
-    const termCount = countMatchedTerms(entry, nameTerms);
-    const isMatch =
-      termCount > 0 &&
-      typeTerms.every((term) => hasTerm(entry, term)) &&
-      allowsState(entry, state) &&
-      hasSimilarValues(product, entry.food);
-    if (!isMatch) return [];
-    const valueDistance = calculateValueDistance(product, entry.food);
-    return { entry, distance: valueDistance - termCount * DISTANCE_PER_MATCHED_TERM };
-  });
+  const matches = entries
+    .filter((entry) => hasAnyTerm(entry, headTerms) && allowsState(entry, state))
+    .flatMap((entry) => {
+      const termCount = countMatchedTerms(entry, nameTerms);
+      const valueDistance = calculateValueDistance(product, entry.food);
+      if (termCount === 0 || valueDistance > MAX_VALUE_DISTANCE) return [];
+      return { entry, distance: valueDistance - termCount * DISTANCE_PER_MATCHED_TERM };
+    });
   return matches.sort((first, second) => first.distance - second.distance)[0]?.entry;
+}
+
+/**
+ * The head noun with its equivalents. It comes last in English: "Orange soda" is a soda, although
+ * it has the values of an orange.
+ */
+function getHeadTerms(name: string): string[] {
+  return tokenizeText(getBaseName(name))
+    .filter((term) => !isDescriptor(term) && !/^\d/.test(term))
+    .slice(-1)
+    .flatMap(getEquivalentTerms);
 }
 
 /** The length of the longest label whose terms are all in `nameTerms`, or 0. */
@@ -79,8 +58,8 @@ function countMatchedTerms({ labels }: EverydayEntry, nameTerms: Set<string>): n
   return Math.max(0, ...matchedLabels.map((label) => label.length));
 }
 
-function hasTerm({ labels }: EverydayEntry, term: string): boolean {
-  return labels.flat().flatMap(getEquivalentTerms).includes(term);
+function hasAnyTerm({ labels }: EverydayEntry, terms: string[]): boolean {
+  return labels.some((label) => label.some((term) => terms.includes(term)));
 }
 
 function allowsState({ profile }: EverydayEntry, state: PreparationState | null): boolean {

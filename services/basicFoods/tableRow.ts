@@ -5,8 +5,11 @@ import type {
   PreparationState,
 } from '@/domain/suggestions/culinaryProfile';
 
-/** How commonly a food is used. Staples are everyday foods too. */
-export const TIERS = { staple: 0, everyday: 1, surveyed: 2, other: 3 } as const;
+/**
+ * How commonly a food is used. The first three tiers are the everyday foods. A specialty gets
+ * suggestions but is never suggested.
+ */
+export const TIERS = { staple: 0, everyday: 1, specialty: 2, surveyed: 3, other: 4 } as const;
 export type Tier = (typeof TIERS)[keyof typeof TIERS];
 
 export type TableEntry = {

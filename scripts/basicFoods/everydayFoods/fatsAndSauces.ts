@@ -98,7 +98,7 @@ export const FATS_AND_SAUCES: EverydayGroup[] = [
   {
     role: null,
     foods: [
-      ['02046', 'Mustard, yellow', 'mustard'],
+      ['02046', 'Mustard, yellow', 'mustard', ['dijon mustard', 'english mustard']],
       ['06164', 'Salsa', 'salsa'],
       ['06626', 'Pesto', 'pesto'],
       ['06168', 'Hot sauce', 'chili'],

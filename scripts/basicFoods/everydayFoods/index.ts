@@ -1,4 +1,5 @@
 import type { FoodRole } from '@/domain/suggestions/culinaryProfile';
+import { TIERS, type Tier } from '@/services/basicFoods/tableRow';
 import { getBaseName } from '@/services/foodSearch/tokenize';
 
 import { DAIRY_AND_EGGS } from './dairyAndEggs';
@@ -10,8 +11,8 @@ import { LEGUMES_AND_NUTS } from './legumesAndNuts';
 import { MEAT } from './meat';
 import { SEAFOOD } from './seafood';
 import { SEASONINGS } from './seasonings';
-import { STAPLE_NAMES } from './staples';
 import { SWEETS_AND_SNACKS } from './sweetsAndSnacks';
+import { getEverydayTier, STAPLE_NAMES } from './tiers';
 import { VEGETABLES } from './vegetables';
 
 export type EverydayFood = {
@@ -20,7 +21,7 @@ export type EverydayFood = {
   role: FoodRole | null;
   family: string;
   aliases: string[];
-  isStaple: boolean;
+  tier: Tier;
 };
 
 const GROUPS = [
@@ -46,7 +47,7 @@ export function listEverydayFoods(): EverydayFood[] {
       role,
       family,
       aliases,
-      isStaple: STAPLE_NAMES.includes(name),
+      tier: getEverydayTier(name),
     })),
   );
   return foods
@@ -61,5 +62,5 @@ function inheritAliases(food: EverydayFood, foods: EverydayFood[]): EverydayFood
 }
 
 function getSortIndex(food: EverydayFood): number {
-  return food.isStaple ? STAPLE_NAMES.indexOf(food.name) : STAPLE_NAMES.length;
+  return food.tier === TIERS.staple ? STAPLE_NAMES.indexOf(food.name) : STAPLE_NAMES.length;
 }

@@ -20,6 +20,7 @@ export const LEGUMES_AND_NUTS: EverydayGroup[] = [
       ['16038', 'Navy beans, boiled', 'white', ['haricot beans']],
       ['16043', 'Pinto beans, boiled', 'pinto'],
       ['16072', 'Lima beans, boiled', 'lima', ['butter beans']],
+      ['16073', 'Lima beans, canned', 'lima'],
       ['16053', 'Fava beans, boiled', 'fava', ['broad beans']],
       ['16063', 'Black-eyed peas, boiled', 'black-eyed', ['black-eyed beans']],
       ['16086', 'Split peas, boiled', 'split'],
@@ -28,12 +29,16 @@ export const LEGUMES_AND_NUTS: EverydayGroup[] = [
     ],
   },
   {
-    role: 'plantProtein',
+    role: 'tofu',
     foods: [
       ['16126', 'Tofu, firm', 'tofu', ['bean curd']],
+      ['16426', 'Tofu, firm, calcium-set, raw', 'tofu'],
       ['16127', 'Tofu, soft', 'tofu', ['silken tofu']],
-      ['16114', 'Tempeh', 'tempeh'],
     ],
+  },
+  {
+    role: 'meatAlternative',
+    foods: [['16114', 'Tempeh', 'tempeh']],
   },
   {
     role: 'nut',
@@ -77,6 +82,7 @@ export const LEGUMES_AND_NUTS: EverydayGroup[] = [
     role: null,
     foods: [
       ['16006', 'Baked beans, canned', 'bean'],
+      ['12167', 'Chestnuts, roasted', 'chestnut'],
       ['16138', 'Falafel', 'falafel'],
       ['16147', 'Veggie burger, uncooked', 'soy'],
     ],

@@ -69,7 +69,12 @@ export const MEAT: EverydayGroup[] = [
         ['mince', 'beef mince', 'minced beef', 'hamburger meat', 'minced meat'],
       ],
       ['23570', 'Ground beef, 15% fat, cooked', 'beef'],
-      ['23557', 'Lean ground beef, 5% fat, raw', 'beef', ['lean beef mince']],
+      [
+        '23557',
+        'Lean ground beef, 5% fat, raw',
+        'beef',
+        ['lean beef mince', 'beef mince', 'minced beef', 'ground beef'],
+      ],
       ['23560', 'Lean ground beef, 5% fat, cooked', 'beef'],
       ['23573', 'Beef burger patty, 20% fat, grilled', 'beef', ['burger', 'hamburger']],
       ['05305', 'Ground turkey, raw', 'turkey', ['turkey mince']],

@@ -39,7 +39,7 @@ export const SWEETS_AND_SNACKS: EverydayGroup[] = [
       ['18192', 'Shortbread', 'shortbread'],
       ['18172', 'Gingersnaps', 'ginger', ['ginger biscuits']],
       ['18173', 'Graham crackers', 'graham', ['digestive biscuits']],
-      ['28351', 'Marie biscuits', 'marie', ['biscuits', 'tea biscuits']],
+      ['28351', 'Marie biscuits', 'marie', ['biscuits']],
     ],
   },
   {

@@ -82,6 +82,8 @@ export const BASE_NAME_RULES: RewriteRule[] = [
   [/^Broadbeans( \(fava beans\))?/, 'Fava beans'],
   [/^Radishes, oriental/, 'Daikon radish'],
   [/^Yambean \(jicama\)/, 'Jicama'],
+  [/^rice \(sake\)/, 'Sake'],
+  [/^Chocolate, dark/, 'Dark chocolate'],
   [/^Litchis/, 'Lychees'],
   [/^Catsup/, 'Ketchup'],
   [/^Soymilk/, 'Soy milk'],
@@ -92,6 +94,11 @@ export const BASE_NAME_RULES: RewriteRule[] = [
   [/seed kernels/, 'seeds, hulled'],
   [/ or filberts/, ''],
   [/portabella/, 'portobello'],
+  [/^Yogurt, Greek/, 'Greek yogurt'],
+  [/^Egg, (white|yolk)/, 'Egg $1'],
+  [/^Crackers, saltines/, 'Saltine crackers'],
+  [/^Sauce, (peppers, hot, chili|chili, peppers, hot)/, 'Hot chili sauce'],
+  [/^Soup, (\w+(?: \w+)?) (with [^,]+)/, '$1 soup $2'],
   [/^Milk, buttermilk/, 'Buttermilk'],
   [
     /^(Milk|Egg), (chocolate|sheep|indian buffalo|evaporated|duck|goose|quail|turkey)(?=,|$)/,
@@ -100,7 +107,7 @@ export const BASE_NAME_RULES: RewriteRule[] = [
   // The variety already ends in the category: "Bread, cornbread".
   [/^(\w+), ([^,]*\1s?)(?=,|$)/i, '$2'],
   [/^Soup, stock, (\w+)/, '$1 stock'],
-  [/^(Soup|Cookies|Sauce), (?=[^,]*(broth|bouillon|brownies|crackers|salsa))/, ''],
+  [/^(Soup|Cookies|Sauce), (?=[^,]*(broth|bouillon|chowder|brownies|crackers|salsa))/, ''],
   [
     new RegExp(
       `^(${INVERTED_CATEGORIES.join('|')}), (?!(?:${QUALIFIER_PATTERN})\\b)((?:(?! with )[^,(])+)(?=,|$)`,

@@ -1,3 +1,5 @@
+import { TIERS, type Tier } from '@/services/basicFoods/tableRow';
+
 /** The names of the most used everyday foods, in browsing order. */
 export const STAPLE_NAMES = [
   'Egg, whole, raw',
@@ -61,3 +63,41 @@ export const STAPLE_NAMES = [
   'Sugar, white',
   'Honey',
 ];
+
+/** Everyday foods whose cut, flavor or preparation is too specific to replace another food. */
+export const SPECIALTY_NAMES = [
+  'Chicken drumstick, with skin, raw',
+  'Chicken wing, with skin, raw',
+  'Whole chicken, with skin, raw',
+  'Whole chicken, with skin, roasted',
+  'Duck, skinless, raw',
+  'Duck, skinless, roasted',
+  'Venison, raw',
+  'Venison, roasted',
+  'Veal cutlet, lean, raw',
+  'Pork belly, raw',
+  'Pork ribs, raw',
+  'Beef burger patty, 20% fat, grilled',
+  'Fruit yogurt, low-fat',
+  'Vanilla yogurt, low-fat',
+  'Tofu, firm, calcium-set, raw',
+  'Mashed potato, with milk',
+  'French fries, oven-baked',
+  'Artichoke, raw',
+  'Bean sprouts, raw',
+  'Blackcurrants, raw',
+  'Peanuts, roasted, salted',
+  'White toast',
+  'Burger bun',
+  'Sesame oil',
+  'Tomato juice',
+  'Clams, raw',
+  'Lobster, cooked',
+  'Blue cheese',
+  'Omelet, plain, cooked',
+];
+
+export function getEverydayTier(name: string): Tier {
+  if (STAPLE_NAMES.includes(name)) return TIERS.staple;
+  return SPECIALTY_NAMES.includes(name) ? TIERS.specialty : TIERS.everyday;
+}

@@ -1,0 +1,37 @@
+import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { ToastProvider } from '@/components/common/ToastProvider';
+import { FailureScreen } from '@/components/layout/FailureScreen';
+import { strings } from '@/constants/i18n';
+import { colors } from '@/constants/theme';
+import { useAppStartup } from '@/hooks/useAppStartup';
+import { useAppStore } from '@/store/useAppStore';
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.ground },
+};
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return <FailureScreen {...strings.common.crash} onRetry={retry} />;
+}
+
+export default function RootLayout() {
+  const hasStarted = useAppStartup();
+  const loadStatus = useAppStore((state) => state.loadStatus);
+  const loadData = useAppStore((state) => state.loadData);
+
+  if (!hasStarted) return null;
+  if (loadStatus === 'failed' || loadStatus === 'newerVersion') {
+    return <FailureScreen {...strings.storage[loadStatus]} onRetry={loadData} />;
+  }
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style="light" />
+      <ToastProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ToastProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+
+import { strings } from '@/constants/i18n';
+import { colors, radii, sizes, space } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Flex';
+import { usePaperOverlays } from './usePaperOverlays';
+
+type ConfirmDialogProps = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Null hides the cancel button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
+  /** A button between confirm and cancel. */
+  extraAction?: ReactNode;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+};
+
+/** The one dialog. It is visible while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = strings.common.cancel,
+  isDestructive,
+  isConfirmDisabled,
+  extraAction,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps) {
+  const overlays = usePaperOverlays().value;
+  if (overlays === null) return null;
+
+  // Modal adds the focus trap and the Android back button, and draws above another Modal.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Column isFlexible>
+          <overlays.PaperDialog visible onDismiss={onCancel} style={styles.dialog}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <AppText variant="heading" headingLevel={2}>
+                {title}
+              </AppText>
+              {message !== undefined && <AppText color="textSoft">{message}</AppText>}
+              {children}
+            </ScrollView>
+            <Column gap="xs" style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                disabled={isConfirmDisabled}
+                onPress={onConfirm}
+                style={styles.confirm}
+              />
+              {extraAction}
+              {cancelLabel !== null && (
+                <Button label={cancelLabel} variant="text" onPress={onCancel} />
+              )}
+            </Column>
+          </overlays.PaperDialog>
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: sizes.dialogMaxWidth,
+    maxHeight: '92%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radii.xl,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  content: { gap: space.sm, paddingHorizontal: space.lg },
+  actions: { padding: space.lg, paddingBottom: space.md },
+  confirm: { minHeight: sizes.field },
+});

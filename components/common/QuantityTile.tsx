@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, space } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Quantity } from './Quantity';
+
+type QuantityTileProps = { label: string; value: string; unit?: string; caption?: string };
+
+export function QuantityTile({ label, value, unit, caption }: QuantityTileProps) {
+  return (
+    <View style={styles.tile}>
+      <AppText variant="caption" color="textSoft">
+        {label}
+      </AppText>
+      <Quantity value={value} unit={unit} />
+      {caption !== undefined && (
+        <AppText variant="caption" color="textFaint">
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    gap: space.hair,
+    padding: space.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.well,
+  },
+});

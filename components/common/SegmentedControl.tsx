@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, PINNED_MAX_FONT_SCALE, radii, space } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export type ChoiceProps<Option extends string | number> = {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option[];
+  optionLabels: Record<Option, string>;
+  value: Option | null;
+  onChange: (option: Option) => void;
+};
+
+export function SegmentedControl<Option extends string | number>({
+  label,
+  options,
+  optionLabels,
+  value,
+  onChange,
+}: ChoiceProps<Option>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[
+            styles.segment,
+            options.length === 2 && styles.half,
+            option === value && styles.selected,
+          ]}
+        >
+          <AppText
+            variant="captionBold"
+            color={option === value ? 'text' : 'textSoft'}
+            maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+            isCentered
+          >
+            {optionLabels[option]}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    padding: space.xxs,
+    borderRadius: radii.xl,
+    backgroundColor: colors.well,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.lg,
+  },
+  half: { flexBasis: 0 },
+  selected: { backgroundColor: colors.accentDeep },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenHeader } from './ScreenHeader';
+
+type ModalScreenProps = {
+  title: string;
+  onShow?: () => void;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A full-screen step that keeps the state of the route beneath it. Visible while mounted. */
+export function ModalScreen({ title, onShow, onClose, children }: ModalScreenProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onShow={onShow}
+      onRequestClose={onClose}
+    >
+      <ScreenFrame isModal>
+        <ScreenHeader title={title} onBack={onClose} />
+        {children}
+      </ScreenFrame>
+    </Modal>
+  );
+}

@@ -1,0 +1,21 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+
+import { sizes, space } from '@/constants/theme';
+
+function getGutter(windowWidth: number): number {
+  if (windowWidth >= sizes.contentMaxWidth) return space.xl;
+  return windowWidth > sizes.dialogMaxWidth ? space.lg : space.md;
+}
+
+export function useLayoutMetrics() {
+  const { width, fontScale } = useWindowDimensions();
+  const gutter = getGutter(width);
+  const columnStyle: ViewStyle = {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth + 2 * gutter,
+    paddingHorizontal: gutter,
+  };
+  // Large system text leaves as little room as a narrow screen does.
+  return { columnStyle, isCompact: width / fontScale < sizes.compactScreenWidth };
+}

@@ -1,0 +1,113 @@
+import type { SliceCreator } from '../appState';
+import { createChangeSet } from '../persistence/changeSet';
+import { requestPersistentStorage } from '../persistence/platformStorage';
+import {
+  parseStoredPairs,
+  readAllRecords,
+  type StoredPair,
+  type UnreadableRecord,
+} from '../persistence/readRecords';
+import {
+  quarantineRecords,
+  removeAllUnusedKeys,
+  writeChangeSet,
+  type ProgressListener,
+} from '../persistence/writeRecords';
+import { createEmptyData, type StoredData } from '../storedData';
+
+type WriteTask = () => Promise<void>;
+
+/** Every action that writes resolves to false when the write failed and awaits a retry. */
+export type StorageSlice = {
+  loadStatus: 'loading' | 'ready' | 'failed' | 'newerVersion';
+  unreadableRecords: UnreadableRecord[];
+  failedWrites: WriteTask[];
+  loadData: () => Promise<void>;
+  applyExternalWrites: (pairs: StoredPair[] | null) => void;
+  commitPatch: (patch: Partial<StoredData>, onProgress?: ProgressListener) => Promise<boolean>;
+  retryFailedWrites: () => Promise<boolean>;
+  eraseAllData: () => Promise<boolean>;
+};
+
+export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
+  let lastWrite = Promise.resolve(true);
+
+  async function runWrite(task: WriteTask): Promise<boolean> {
+    // Another tab may have stored a newer format since `task` was queued.
+    if (get().loadStatus !== 'ready') return false;
+    try {
+      await task();
+      if (get().failedWrites.includes(task)) {
+        set({ failedWrites: get().failedWrites.filter((failedTask) => failedTask !== task) });
+      }
+      return true;
+    } catch {
+      if (!get().failedWrites.includes(task)) set({ failedWrites: [...get().failedWrites, task] });
+      return false;
+    }
+  }
+
+  function enqueueWrite(task: WriteTask): Promise<boolean> {
+    lastWrite = lastWrite.then(() => runWrite(task));
+    return lastWrite;
+  }
+
+  async function quarantineReplacedRecords(changedKeys: string[]) {
+    const isReplaced = ({ key }: UnreadableRecord) => changedKeys.includes(key);
+    const replacedRecords = get().unreadableRecords.filter(isReplaced);
+    if (replacedRecords.length === 0) return;
+
+    await quarantineRecords(replacedRecords);
+    set({ unreadableRecords: get().unreadableRecords.filter((record) => !isReplaced(record)) });
+  }
+
+  return {
+    loadStatus: 'loading',
+    unreadableRecords: [],
+    failedWrites: [],
+
+    async loadData() {
+      try {
+        const { patch, unreadableRecords, hasNewerVersion } = await readAllRecords();
+        const loadStatus = hasNewerVersion ? 'newerVersion' : 'ready';
+        set({ ...patch, unreadableRecords, loadStatus });
+      } catch {
+        set({ loadStatus: 'failed' });
+      }
+    },
+
+    applyExternalWrites(pairs) {
+      if (pairs === null) {
+        void get().loadData();
+        return;
+      }
+      const { patch, unreadableRecords, hasNewerVersion } = parseStoredPairs(get(), pairs);
+      set({ ...patch, unreadableRecords: [...get().unreadableRecords, ...unreadableRecords] });
+      if (hasNewerVersion) set({ loadStatus: 'newerVersion' });
+    },
+
+    async commitPatch(patch, onProgress) {
+      if (get().loadStatus !== 'ready') return false;
+
+      const changeSet = createChangeSet(get(), patch);
+      set(patch);
+      requestPersistentStorage();
+      return enqueueWrite(async () => {
+        await quarantineReplacedRecords(changeSet.changedKeys);
+        await writeChangeSet(changeSet, get, onProgress);
+      });
+    },
+
+    async retryFailedWrites() {
+      const results = await Promise.all(get().failedWrites.map(enqueueWrite));
+      return results.every(Boolean);
+    },
+
+    async eraseAllData() {
+      if (get().loadStatus !== 'ready') return false;
+
+      set({ ...createEmptyData(), unreadableRecords: [], failedWrites: [] });
+      return enqueueWrite(() => removeAllUnusedKeys(get));
+    },
+  };
+};

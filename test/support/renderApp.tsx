@@ -1,0 +1,29 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+
+import { createStorageItems } from '@/dev/storageItems';
+import { OnlineLookupContext } from '@/hooks/useOnlineLookup';
+import { createOnlineLookup } from '@/services/onlineLookup';
+import { useAppStore } from '@/store/useAppStore';
+
+import { storedItems } from './fakeAsyncStorage';
+import { createStubFoodSource } from './stubFoodSource';
+
+/** Runs pending promises and `durationMs` of fake timers. */
+export async function advanceTime(durationMs = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the whole app at `url`, with `records` already in storage. */
+export async function renderApp(url, records = {}, foodSource = createStubFoodSource()) {
+  for (const [key, value] of Object.entries(createStorageItems(records)))
+    storedItems.set(key, value);
+  useAppStore.setState(useAppStore.getInitialState(), true);
+
+  const lookup = createOnlineLookup(foodSource);
+  const wrapper = ({ children }) => (
+    <OnlineLookupContext value={lookup}>{children}</OnlineLookupContext>
+  );
+  const app = renderRouter('./app', { initialUrl: url, wrapper });
+  await advanceTime();
+  return app;
+}

@@ -4,9 +4,9 @@ export type Band<Category extends string> = { category: Category; from: number }
 /** Ascending by `from`. The first band also covers every value below it. */
 export type Bands<Category extends string> = readonly [Band<Category>, ...Band<Category>[]];
 
-export function findBand<BandType extends Band<string>>(
+export function findBand<BandList extends readonly [{ from: number }, ...{ from: number }[]]>(
   value: number,
-  bands: readonly [BandType, ...BandType[]],
-): BandType {
+  bands: BandList,
+): BandList[number] {
   return bands.findLast((band) => value >= band.from) ?? bands[0];
 }

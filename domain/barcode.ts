@@ -3,7 +3,7 @@ const STORABLE_PATTERN = /^\d{8,40}$/;
 const UPC_E_PATTERN = /^[01]\d{7}$/;
 
 /** Removes the spaces and hyphens that packs print between digit groups. */
-export function stripSeparators(text: string): string {
+function stripSeparators(text: string): string {
   return text.replace(/[\s-]/g, '');
 }
 
@@ -49,7 +49,7 @@ export function hasValidCheckDigit(code: string): boolean {
   return isCheckDigitValid(expandUpcE(code));
 }
 
-/** Some scanners report UPC-E as printed and others expand it. */
-export function isSameBarcode(firstCode: string, secondCode: string): boolean {
-  return expandUpcE(normalizeBarcode(firstCode)) === expandUpcE(normalizeBarcode(secondCode));
+/** Equal for every form of one code. Some scanners report UPC-E as printed and others expand it. */
+export function getBarcodeKey(code: string): string {
+  return expandUpcE(normalizeBarcode(code));
 }

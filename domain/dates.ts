@@ -6,6 +6,8 @@ import { parseISO } from 'date-fns/parseISO';
 /** A calendar day as yyyy-MM-dd, without a time zone. String order is date order. */
 export type IsoDate = string;
 
+export const DAYS_PER_WEEK = 7;
+
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -42,4 +44,8 @@ export function fromEpochDay(epochDay: number): IsoDate {
 /** A 29 February birthday falls on 1 March in a common year. */
 export function getAgeYears(birthDate: IsoDate, onDate: IsoDate): number {
   return differenceInYears(toLocalDate(onDate), toLocalDate(birthDate));
+}
+
+export function isSameYear(firstDate: IsoDate, secondDate: IsoDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }

@@ -1,5 +1,5 @@
-import type { IsoDate } from './dates';
-import type { JournalMeasurementKey } from './measurements';
+import { getTimestamp, type IsoDate } from './dates';
+import { CIRCUMFERENCE_KEYS, type JournalMeasurementKey } from './measurements';
 
 export type JournalMeasurements = Record<JournalMeasurementKey, number | null>;
 
@@ -21,6 +21,10 @@ export const EMPTY_MEASUREMENTS: JournalMeasurements = {
   calfCm: null,
 };
 
+export function createEmptyEntry(id: string, date: IsoDate): JournalEntry {
+  return { id, date, ...EMPTY_MEASUREMENTS, note: '', createdAt: getTimestamp() };
+}
+
 export function sortEntriesNewestFirst(entries: readonly JournalEntry[]): JournalEntry[] {
   return [...entries].sort((first, second) => (first.date < second.date ? 1 : -1));
 }
@@ -30,4 +34,8 @@ export function findLatestEntryWith(
   entriesNewestFirst: readonly JournalEntry[],
 ): JournalEntry | undefined {
   return entriesNewestFirst.find((entry) => entry[key] !== null);
+}
+
+export function hasTapeMeasurement(entry: JournalEntry): boolean {
+  return CIRCUMFERENCE_KEYS.some((key) => entry[key] !== null);
 }

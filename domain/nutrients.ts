@@ -1,3 +1,6 @@
+import { LIMITS, type Range } from './limits';
+import { mapKeysToValues } from './objects';
+
 export const MACROS = ['protein', 'carbs', 'fat'] as const;
 export type Macro = (typeof MACROS)[number];
 
@@ -33,10 +36,22 @@ export function calculateAmounts(food: NutrientsPer100g, grams: number): Nutrien
   };
 }
 
+export function calculateMacroKcal(grams: Record<Macro, number>): number {
+  return MACROS.reduce((kcal, macro) => kcal + grams[macro] * KCAL_PER_GRAM[macro], 0);
+}
+
 /** Each macronutrient's fraction of the macronutrient energy. All 0 when there is none. */
 export function calculateEnergyShares(grams: Record<Macro, number>): Record<Macro, number> {
-  const getKcal = (macro: Macro) => grams[macro] * KCAL_PER_GRAM[macro];
-  const totalKcal = getKcal('protein') + getKcal('carbs') + getKcal('fat');
-  const getShare = (macro: Macro) => (totalKcal === 0 ? 0 : getKcal(macro) / totalKcal);
-  return { protein: getShare('protein'), carbs: getShare('carbs'), fat: getShare('fat') };
+  const totalKcal = calculateMacroKcal(grams);
+  return mapKeysToValues(MACROS, (macro) =>
+    totalKcal === 0 ? 0 : (grams[macro] * KCAL_PER_GRAM[macro]) / totalKcal,
+  );
+}
+
+export function getNutrientRange(nutrient: Nutrient): Range {
+  return nutrient === 'kcal' ? LIMITS.kcalPer100g : LIMITS.nutrientPer100g;
+}
+
+export function isOptionalNutrient(nutrient: Nutrient): boolean {
+  return OPTIONAL_NUTRIENTS.some((optionalNutrient) => optionalNutrient === nutrient);
 }

@@ -1,14 +1,10 @@
+import type { FoodSnapshot } from './food';
 import { calculateAmounts, NUTRIENTS, type Basis, type Nutrient } from './nutrients';
 import { roundTo } from './rounding';
 import type { FoodPair } from './substitution';
+import { compareValues, type ValueComparison } from './valueComparison';
 
-/** Values are rounded for display. Null means unknown. */
-export type NutrientComparison = {
-  nutrient: Nutrient;
-  before: number | null;
-  after: number | null;
-  difference: number | null;
-};
+export type NutrientComparison = ValueComparison & { nutrient: Nutrient };
 
 export type NutrientDifference = { nutrient: Nutrient; difference: number };
 
@@ -22,22 +18,22 @@ const DAILY_REFERENCE: Record<Nutrient, number> = {
   sugar: 90,
 };
 const MIN_SIGNIFICANT_SHARE = 0.01;
+const MIN_SIGNIFICANT_FIBRE_RATIO = 0.1;
+
+function getDecimalCount(nutrient: Nutrient): number {
+  return nutrient === 'kcal' ? 0 : 1;
+}
 
 export function roundNutrient(nutrient: Nutrient, amount: number): number {
-  return roundTo(amount, nutrient === 'kcal' ? 0 : 1);
+  return roundTo(amount, getDecimalCount(nutrient));
 }
 
 export function compareAmount(
   nutrient: Nutrient,
-  beforeAmount: number | null,
-  afterAmount: number | null,
+  before: number | null,
+  after: number | null,
 ): NutrientComparison {
-  const before = beforeAmount === null ? null : roundNutrient(nutrient, beforeAmount);
-  const after = afterAmount === null ? null : roundNutrient(nutrient, afterAmount);
-  // Subtracting the rounded values keeps the three numbers on screen consistent.
-  const difference =
-    before === null || after === null ? null : roundNutrient(nutrient, after - before);
-  return { nutrient, before, after, difference };
+  return { nutrient, ...compareValues(before, after, getDecimalCount(nutrient)) };
 }
 
 export function compareFoods(
@@ -65,4 +61,18 @@ export function findMainDifferences(
     )
     .filter((difference) => getDailyShare(difference) >= MIN_SIGNIFICANT_SHARE)
     .sort((first, second) => getDailyShare(second) - getDailyShare(first));
+}
+
+function hasSignificantFibre({ fibre100, carbs100 }: FoodSnapshot): boolean {
+  return fibre100 !== null && roundTo(fibre100 / carbs100, 6) >= MIN_SIGNIFICANT_FIBRE_RATIO;
+}
+
+/** USDA counts fibre as carbohydrate and EU labels do not, which skews a swap between the two. */
+export function hasFibreCountingConflict(
+  original: FoodSnapshot,
+  replacement: FoodSnapshot,
+  basis: Basis,
+): boolean {
+  const areSourcesMixed = (original.usdaNumber === null) !== (replacement.usdaNumber === null);
+  return basis === 'carbs' && areSourcesMixed && [original, replacement].some(hasSignificantFibre);
 }

@@ -1,4 +1,3 @@
-import { isSameBarcode } from '@/domain/barcode';
 import type { FoodSource, FoodSourceFailure, FoodSourceResult } from '@/services/foodSource';
 import { mapProductRecord } from '@/services/openFoodFacts/productMapping';
 
@@ -18,7 +17,6 @@ export function createStubFoodSource(options: StubOptions = {}): FoodSource {
   return {
     search: (term) =>
       createResult(PRODUCTS.filter(({ name }) => name.toLowerCase().includes(term.toLowerCase()))),
-    byBarcode: (code) =>
-      createResult(PRODUCTS.find(({ barcode }) => isSameBarcode(barcode, code)) ?? null),
+    byBarcode: (code) => createResult(PRODUCTS.find(({ barcode }) => barcode === code) ?? null),
   };
 }

@@ -8,6 +8,7 @@ export const colors = {
   card: '#252238',
   well: '#302C44',
   track: '#453F60',
+  figure: '#54497F',
   border: 'rgba(255, 255, 255, 0.08)',
   scrim: 'rgba(8, 7, 18, 0.78)',
   transparent: 'transparent',
@@ -30,7 +31,9 @@ export const colors = {
   teal: '#55D6CF',
 
   protein: '#FF5A5F',
+  proteinLight: '#FF9598',
   carbs: '#3D8BFF',
+  carbsLight: '#86B7FF',
   fat: '#F5B323',
   sugar: '#F58BD0',
 } as const;
@@ -81,13 +84,15 @@ export const sizes = {
   field: 52,
   mainAction: 56,
   row: 64,
+  resultCard: 96,
+  hubCard: 108,
   washHeight: 440,
   compactScreenWidth: 360,
   dialogMaxWidth: 420,
   contentMaxWidth: 480,
 };
 
-export const opacities = { pressed: 0.7, disabled: 0.4 };
+export const opacities = { pressed: 0.7, secondary: 0.6, disabled: 0.4 };
 
 /** Caps system text scaling where content is pinned and cannot scroll. */
 export const PINNED_MAX_FONT_SCALE = 1.2;

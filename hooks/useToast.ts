@@ -6,6 +6,7 @@ export type Toast = { message: string; onUndo?: () => void };
 
 export type ToastControls = {
   showToast: (toast: Toast) => void;
+  hideToast: () => void;
   /** Keeps toasts above a pinned bar. Returns a function that removes the offset. */
   addBottomOffset: (height: number) => () => void;
 };

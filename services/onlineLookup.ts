@@ -38,7 +38,8 @@ export function createOnlineLookup(source: FoodSource) {
   const automaticSearchLimit = createRateLimit(MAX_REQUESTS_PER_MINUTE.automaticSearch);
   const searchLimit = createRateLimit(MAX_REQUESTS_PER_MINUTE.search);
   const barcodeLimit = createRateLimit(MAX_REQUESTS_PER_MINUTE.barcode);
-  const cachedProducts = new Map<string, OnlineProduct[]>();
+  const productsByTerm = new Map<string, OnlineProduct[]>();
+  const productsByBarcode = new Map<string, OnlineProduct>();
   let lastFailure: FoodSourceFailure | null = null;
 
   function recordOutcome({ status }: FoodSourceResult<unknown>, signal?: AbortSignal) {
@@ -49,12 +50,15 @@ export function createOnlineLookup(source: FoodSource) {
     /** Null once a request has succeeded. */
     getLastFailure: () => lastFailure,
 
+    /** A product from an earlier search or barcode read. Sends no request. */
+    getCachedProduct: (barcode: string) => productsByBarcode.get(barcode),
+
     async searchProducts(
       term: string,
       trigger: SearchTrigger,
       signal?: AbortSignal,
     ): Promise<SearchResult> {
-      const products = cachedProducts.get(term);
+      const products = productsByTerm.get(term);
       if (products && lastFailure === null) return { status: 'success', value: products };
       if (searchLimit.isExhausted()) return { status: 'rateLimited' };
       if (trigger === 'automatic') {
@@ -65,7 +69,10 @@ export function createOnlineLookup(source: FoodSource) {
       searchLimit.recordRequest();
       const result = await source.search(term, signal);
       recordOutcome(result, signal);
-      if (result.status === 'success') cachedProducts.set(term, result.value);
+      if (result.status === 'success') {
+        productsByTerm.set(term, result.value);
+        result.value.forEach((product) => productsByBarcode.set(product.barcode, product));
+      }
       return result;
     },
 
@@ -75,6 +82,7 @@ export function createOnlineLookup(source: FoodSource) {
       barcodeLimit.recordRequest();
       const result = await source.byBarcode(code);
       recordOutcome(result);
+      if (result.status === 'success' && result.value) productsByBarcode.set(code, result.value);
       return result;
     },
   };

@@ -1,10 +1,14 @@
 import memoizeOne from 'memoize-one';
 
+import { getBarcodeKey } from '@/domain/barcode';
 import type { Product } from '@/domain/food';
-import { sortEntriesNewestFirst } from '@/domain/journalEntry';
+import { sortEntriesNewestFirst, type JournalEntry } from '@/domain/journalEntry';
+import type { MetricContext } from '@/domain/journalMetrics';
 import type { UnitSystem } from '@/domain/units';
 
 import type { StoredData, Usage } from './storedData';
+
+const DEFAULT_METRIC_CONTEXT: MetricContext = { sex: null, heightCm: null, unitSystem: 'metric' };
 
 const listEntries = memoizeOne((entries: StoredData['entries']) =>
   sortEntriesNewestFirst(Object.values(entries)),
@@ -23,6 +27,18 @@ const listRecentProducts = memoizeOne(
   },
 );
 
+const indexProductsByBarcode = memoizeOne((products: StoredData['products']) => {
+  const productsByKey = new Map<string, Product>();
+  for (const product of Object.values(products)) {
+    if (product.barcode !== null) productsByKey.set(getBarcodeKey(product.barcode), product);
+  }
+  return productsByKey;
+});
+
+const listRecipes = memoizeOne((recipes: StoredData['recipes']) =>
+  Object.values(recipes).sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
+);
+
 export function selectEntriesNewestFirst(data: StoredData) {
   return listEntries(data.entries);
 }
@@ -33,5 +49,30 @@ export function selectProductsRecentFirst(data: StoredData) {
 }
 
 export function selectUnitSystem(data: StoredData): UnitSystem {
-  return data.profile?.unitSystem ?? 'metric';
+  return selectMetricContext(data).unitSystem;
+}
+
+export function selectMetricContext(data: StoredData): MetricContext {
+  return data.profile ?? DEFAULT_METRIC_CONTEXT;
+}
+
+/** Another entry on the date of `entry`. */
+export function selectConflictingEntry(data: StoredData, entry: JournalEntry) {
+  return selectEntriesNewestFirst(data).find(
+    ({ id, date }) => date === entry.date && id !== entry.id,
+  );
+}
+
+export function selectProductByBarcode(data: Pick<StoredData, 'products'>, code: string) {
+  return indexProductsByBarcode(data.products).get(getBarcodeKey(code));
+}
+
+export function selectRecipesRecentFirst(data: StoredData) {
+  return listRecipes(data.recipes);
+}
+
+export function selectRecipeCountUsing(data: StoredData, productId: string): number {
+  return selectRecipesRecentFirst(data).filter(({ ingredients }) =>
+    ingredients.some((ingredient) => ingredient.productId === productId),
+  ).length;
 }

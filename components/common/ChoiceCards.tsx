@@ -2,11 +2,7 @@ import { Column } from './Flex';
 import type { ChoiceProps } from './SegmentedControl';
 import { SelectableRow } from './SelectableRow';
 
-type ChoiceCardsProps<Option extends string | number> = ChoiceProps<Option> & {
-  optionSubtitles?: Record<Option, string>;
-};
-
-export function ChoiceCards<Option extends string | number>(props: ChoiceCardsProps<Option>) {
+export function ChoiceCards<Option extends string | number>(props: ChoiceProps<Option>) {
   const { label, options, optionLabels, optionSubtitles, value, onChange } = props;
   return (
     <Column role="radiogroup" aria-label={label} gap="xs">

@@ -13,6 +13,8 @@ export type FieldFrameProps = {
   /** A short remark beside the label, such as "optional" or where the value came from. */
   annotation?: string;
   hint?: string;
+  /** Shown under the control while there is no error. */
+  warning?: string;
   error?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -22,6 +24,7 @@ export function FieldFrame({
   isLabelHidden,
   annotation,
   hint,
+  warning,
   error,
   style,
   children,
@@ -47,6 +50,11 @@ export function FieldFrame({
       )}
       {children}
       {error !== undefined && <FieldError message={error} />}
+      {error === undefined && warning !== undefined && (
+        <AppText variant="captionBold" color="caution">
+          {warning}
+        </AppText>
+      )}
     </View>
   );
 }

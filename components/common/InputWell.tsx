@@ -11,6 +11,7 @@ export type InputWellProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   label: string;
   unit?: string;
   isNumeric?: boolean;
+  isCentered?: boolean;
   hasError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -30,6 +31,7 @@ export function InputWell({
   label,
   unit,
   isNumeric = false,
+  isCentered = false,
   hasError = false,
   leading,
   trailing,
@@ -54,6 +56,7 @@ export function InputWell({
         style={[
           styles.input,
           isNumeric && styles.numeric,
+          isCentered && styles.centered,
           inputProps.multiline && styles.multiline,
         ]}
         onFocus={() => {
@@ -91,6 +94,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   numeric: { fontFamily: fonts.bold, paddingRight: space.xxs },
+  centered: { textAlign: 'center' },
   multiline: { minHeight: 2 * sizes.field, paddingVertical: space.sm, verticalAlign: 'top' },
   unit: { paddingRight: space.sm },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, space } from '@/constants/theme';
@@ -5,9 +6,15 @@ import { colors, radii, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Quantity } from './Quantity';
 
-type QuantityTileProps = { label: string; value: string; unit?: string; caption?: string };
+type QuantityTileProps = {
+  label: string;
+  value: string;
+  unit?: string;
+  caption?: string;
+  children?: ReactNode;
+};
 
-export function QuantityTile({ label, value, unit, caption }: QuantityTileProps) {
+export function QuantityTile({ label, value, unit, caption, children }: QuantityTileProps) {
   return (
     <View style={styles.tile}>
       <AppText variant="caption" color="textSoft">
@@ -19,6 +26,7 @@ export function QuantityTile({ label, value, unit, caption }: QuantityTileProps)
           {caption}
         </AppText>
       )}
+      {children}
     </View>
   );
 }

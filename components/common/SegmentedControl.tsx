@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, PINNED_MAX_FONT_SCALE, radii, space } from '@/constants/theme';
@@ -10,6 +11,7 @@ export type ChoiceProps<Option extends string | number> = {
   label: string;
   options: readonly Option[];
   optionLabels: Record<Option, string>;
+  optionSubtitles?: Record<Option, string>;
   value: Option | null;
   onChange: (option: Option) => void;
 };
@@ -18,15 +20,20 @@ export function SegmentedControl<Option extends string | number>({
   label,
   options,
   optionLabels,
+  optionSubtitles,
   value,
   onChange,
 }: ChoiceProps<Option>) {
+  const groupId = useId();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Touchable
           key={option}
           role="radio"
+          aria-label={optionLabels[option]}
+          aria-describedby={optionSubtitles && `${groupId}-${option}`}
+          accessibilityHint={optionSubtitles?.[option]}
           aria-checked={option === value}
           onPress={() => onChange(option)}
           style={[
@@ -43,6 +50,17 @@ export function SegmentedControl<Option extends string | number>({
           >
             {optionLabels[option]}
           </AppText>
+          {optionSubtitles && (
+            <AppText
+              id={`${groupId}-${option}`}
+              variant="micro"
+              color={option === value ? 'text' : 'textFaint'}
+              maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+              isCentered
+            >
+              {optionSubtitles[option]}
+            </AppText>
+          )}
         </Touchable>
       ))}
     </View>
@@ -60,7 +78,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     borderRadius: radii.lg,
   },
   half: { flexBasis: 0 },

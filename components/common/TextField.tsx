@@ -16,6 +16,7 @@ export function TextField({
   isLabelHidden,
   annotation,
   hint,
+  warning,
   error,
   style,
   submitCount = 0,
@@ -25,7 +26,7 @@ export function TextField({
 }: TextFieldProps) {
   const isBlank = inputProps.value.trim() === '';
   const { visibleError, startTyping, stopTyping } = useDeferredError(error, isBlank, submitCount);
-  const frameProps = { label: inputProps.label, isLabelHidden, annotation, hint, style };
+  const frameProps = { label: inputProps.label, isLabelHidden, annotation, hint, warning, style };
 
   return (
     <FieldFrame {...frameProps} error={visibleError}>

@@ -25,6 +25,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: (next) => setToast((previous) => ({ ...next, id: (previous?.id ?? 0) + 1 })),
+      hideToast: () => setToast(null),
       addBottomOffset(height) {
         const offset = { height };
         setOffsets((current) => [...current, offset]);

@@ -6,20 +6,18 @@ import { ScreenHeader } from './ScreenHeader';
 
 type ModalScreenProps = {
   title: string;
-  onShow?: () => void;
   onClose: () => void;
   children: ReactNode;
 };
 
 /** A full-screen step that keeps the state of the route beneath it. Visible while mounted. */
-export function ModalScreen({ title, onShow, onClose, children }: ModalScreenProps) {
+export function ModalScreen({ title, onClose, children }: ModalScreenProps) {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onShow={onShow}
       onRequestClose={onClose}
     >
       <ScreenFrame isModal>

@@ -17,6 +17,14 @@ export function getNumberError(text: string, rule: NumberRule, unit?: string): s
   return error === null ? undefined : validation.number[error](validation.range(rule.range, unit));
 }
 
+export function getOptionalNumberError(
+  text: string,
+  rule: NumberRule,
+  unit?: string,
+): string | undefined {
+  return text.trim() === '' ? undefined : getNumberError(text, rule, unit);
+}
+
 /** An empty input is not an error: no single measurement is required by any form. */
 export function getMeasurementError(input: MeasurementInput): string | undefined {
   const { error } = parseMeasurementInput(input);

@@ -20,9 +20,8 @@ export const common = {
   loading: 'Loading',
   optional: 'optional',
   chooseDate: 'Choose a date',
+  changeFrom: (before: string) => `${before} → `,
   clearField: (label: string) => `Clear ${label.toLowerCase()}`,
-  decreaseField: (label: string) => `Fewer ${label.toLowerCase()}`,
-  increaseField: (label: string) => `More ${label.toLowerCase()}`,
   disclaimer: 'Results are indicative, not medical advice.',
   discard: {
     title: 'Discard your changes?',

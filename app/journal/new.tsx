@@ -1,0 +1,5 @@
+import { EntryScreen } from '@/components/journal/EntryScreen';
+
+export default function NewEntryRoute() {
+  return <EntryScreen />;
+}

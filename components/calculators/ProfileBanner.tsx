@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { strings } from '@/constants/i18n';
+import { colors, radii, sizes, space } from '@/constants/theme';
+import { useAppStore } from '@/store/useAppStore';
+
+function openProfile() {
+  if (router.canDismiss()) router.dismissTo('/profile');
+  else router.navigate('/profile');
+}
+
+export function ProfileBanner() {
+  const hasProfile = useAppStore((state) => state.profile !== null);
+  if (hasProfile) return null;
+
+  return (
+    <Touchable onPress={openProfile} style={styles.banner}>
+      <Icon name="person-circle-outline" color={colors.accentLight} />
+      <AppText variant="captionBold" style={styles.text}>
+        {strings.calculators.profileBanner}
+      </AppText>
+      <Icon name="chevron-forward" color={colors.accentLight} size={sizes.iconSmall} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.accentSoft,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, space } from '@/constants/theme';
+
+type ResultCardProps = { children: ReactNode };
+
+/** The main result of a screen. It is pinned, so its height barely changes between states. */
+export function ResultCard({ children }: ResultCardProps) {
+  return (
+    <View testID="result" role="status" aria-live="polite" style={styles.card}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: sizes.resultCard,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.lg,
+    borderWidth: sizes.border,
+    borderColor: colors.accentPill,
+    backgroundColor: colors.bar,
+  },
+});

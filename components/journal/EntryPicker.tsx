@@ -1,0 +1,47 @@
+import { FlatList } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { SelectableRow } from '@/components/common/SelectableRow';
+import { ModalScreen } from '@/components/layout/ModalScreen';
+import { useScrollProps } from '@/components/layout/ScrollContent';
+import { strings } from '@/constants/i18n';
+import { formatLongDate, formatMeasurement } from '@/constants/i18n/format';
+import { space } from '@/constants/theme';
+import { hasTapeMeasurement, type JournalEntry } from '@/domain/journalEntry';
+import { selectUnitSystem } from '@/store/selectors';
+import { useAppStore } from '@/store/useAppStore';
+
+type EntryPickerProps = {
+  entries: JournalEntry[];
+  selectedId: string;
+  onPick: (entry: JournalEntry) => void;
+  onClose: () => void;
+};
+
+export function EntryPicker({ entries, selectedId, onPick, onClose }: EntryPickerProps) {
+  const unitSystem = useAppStore(selectUnitSystem);
+  const { pickerTitle, tapeBadge } = strings.journal.compare;
+  return (
+    <ModalScreen title={pickerTitle} onClose={onClose}>
+      <FlatList
+        {...useScrollProps(space.xs)}
+        data={entries}
+        windowSize={7}
+        renderItem={({ item: entry }) => (
+          <SelectableRow
+            role="radio"
+            title={formatLongDate(entry.date)}
+            subtitle={
+              entry.weightKg === null
+                ? undefined
+                : formatMeasurement('weightKg', entry.weightKg, unitSystem)
+            }
+            trailing={hasTapeMeasurement(entry) && <Badge label={tapeBadge} tone="good" />}
+            isChecked={entry.id === selectedId}
+            onPress={() => onPick(entry)}
+          />
+        )}
+      />
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Column, Row } from '@/components/common/Flex';
+import { Quantity } from '@/components/common/Quantity';
+import { strings } from '@/constants/i18n';
+import {
+  formatLongDate,
+  formatMeasurement,
+  formatNumber,
+  formatWeekday,
+} from '@/constants/i18n/format';
+import { colors, PINNED_MAX_FONT_SCALE, radii, sizes, space } from '@/constants/theme';
+import type { JournalEntry } from '@/domain/journalEntry';
+import { CIRCUMFERENCE_KEYS } from '@/domain/measurements';
+import { convertFromMetric, UNITS, type UnitSystem } from '@/domain/units';
+
+type EntrySummaryProps = { entry: JournalEntry; unitSystem: UnitSystem };
+
+function describeTape(entry: JournalEntry, unitSystem: UnitSystem): string {
+  return CIRCUMFERENCE_KEYS.flatMap((key) => {
+    const value = entry[key];
+    return value === null
+      ? []
+      : `${strings.measurements.labels[key]} ${formatMeasurement(key, value, unitSystem)}`;
+  }).join(' · ');
+}
+
+export const EntrySummary = memo(function EntrySummary({ entry, unitSystem }: EntrySummaryProps) {
+  const { date, weightKg, note } = entry;
+  const tapeText = describeTape(entry, unitSystem);
+  const unit = UNITS[unitSystem].mass;
+
+  return (
+    <Column gap="xs">
+      <Row>
+        <View style={styles.weekday}>
+          <AppText
+            variant="microBold"
+            color="accentLight"
+            maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+          >
+            {formatWeekday(date)}
+          </AppText>
+        </View>
+        <Column isFlexible>
+          <AppText variant="label">{formatLongDate(date)}</AppText>
+          {note !== '' && (
+            <AppText variant="caption" color="textFaint" numberOfLines={1}>
+              {note}
+            </AppText>
+          )}
+        </Column>
+        {weightKg !== null && (
+          <Quantity
+            variant="subheading"
+            value={formatNumber(convertFromMetric(weightKg, unit))}
+            unit={unit}
+            style={styles.weight}
+          />
+        )}
+      </Row>
+      {tapeText !== '' && (
+        <AppText variant="caption" color="textSoft">
+          {tapeText}
+        </AppText>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  weekday: {
+    width: sizes.touchTarget,
+    height: space.xxxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.well,
+  },
+  weight: { paddingRight: space.xxs },
+});

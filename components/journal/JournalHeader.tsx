@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/common/Button';
+import { Column } from '@/components/common/Flex';
+import { SectionHeading } from '@/components/common/SectionHeading';
+import { TabHeading } from '@/components/layout/TabHeading';
+import { strings } from '@/constants/i18n';
+
+import { JournalChartCard } from './JournalChartCard';
+
+type JournalHeaderProps = { entryCount: number };
+
+export function JournalHeader({ entryCount }: JournalHeaderProps) {
+  const { title, compare } = strings.journal;
+  const compareButton = (
+    <Button
+      label={compare.title}
+      icon="git-compare-outline"
+      variant="secondary"
+      onPress={() => router.navigate('/journal/compare')}
+    />
+  );
+  return (
+    <Column gap="xs">
+      <TabHeading title={title} action={compareButton} />
+      <JournalChartCard />
+      {entryCount > 0 && <SectionHeading title={strings.journal.entryCount(entryCount)} />}
+    </Column>
+  );
+}

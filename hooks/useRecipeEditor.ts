@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { strings } from '@/constants/i18n';
+import type { RecipeDraft } from '@/domain/recipe';
+import { createRecipe, findInvalidField } from '@/domain/recipeDraft';
+import { useAppStore } from '@/store/useAppStore';
+
+import { useExitGuard } from './useExitGuard';
+import { useRecipeDraft } from './useRecipeDraft';
+import { useToast, useWriteFeedback } from './useToast';
+
+export type RecipeEditor = ReturnType<typeof useRecipeEditor>;
+
+/** A field id is a draft key, such as "name", or a row id. */
+export function useRecipeEditor(id: string) {
+  const { recipe, draft, hasChanges, updateDraft } = useRecipeDraft(id);
+  const exitGuard = useExitGuard(hasChanges, '/recipes');
+  const acknowledgeWrite = useWriteFeedback();
+  const { hideToast } = useToast();
+  const [submitCount, setSubmitCount] = useState(0);
+  const [focusRequest, setFocusRequest] = useState({ fieldId: '', requestId: 0 });
+
+  function focusField(fieldId: string) {
+    setFocusRequest(({ requestId }) => ({ fieldId, requestId: requestId + 1 }));
+  }
+
+  /** Shows the errors and focuses the field that `findInvalid` reports. True when there is none. */
+  function validateDraft(findInvalid: (draft: RecipeDraft) => string | null): boolean {
+    const invalidFieldId = findInvalid(draft);
+    if (invalidFieldId === null) return true;
+    setSubmitCount(submitCount + 1);
+    focusField(invalidFieldId);
+    return false;
+  }
+
+  function submitRecipe() {
+    if (!validateDraft(findInvalidField)) return;
+    const { recipe: nextRecipe, basicProducts } = createRecipe(draft, recipe?.createdAt);
+    hideToast();
+    void acknowledgeWrite(useAppStore.getState().saveRecipe(nextRecipe, basicProducts), {
+      message: strings.recipes.saved,
+    });
+    exitGuard.exitWithoutAsking();
+  }
+
+  function discardDraft() {
+    // A pending Undo would edit the draft again.
+    hideToast();
+    void useAppStore.getState().deleteDraft(id);
+  }
+
+  return {
+    recipe,
+    draft,
+    exitGuard,
+    submitCount,
+    updateDraft,
+    setFields: (fields: Partial<RecipeDraft>) =>
+      updateDraft((current) => ({ ...current, ...fields })),
+    getFocusRequestId: (fieldId: string) =>
+      focusRequest.fieldId === fieldId ? focusRequest.requestId : null,
+    focusField,
+    validateDraft,
+    submitRecipe,
+    discardDraft,
+  };
+}

@@ -12,10 +12,14 @@ export type MergeOutcome = 'added' | 'completed' | 'conflicting' | 'unchanged';
 
 export type MergeCounts = Record<MergeOutcome, number>;
 
-/** `writes` holds only the records that are new or changed. */
-export type MergePlan<RecordType> = { writes: RecordType[]; counts: MergeCounts };
+export type MergePlan<RecordType> = {
+  /** Only the records that are new or changed. */
+  writes: RecordType[];
+  conflicts: RecordType[];
+  counts: MergeCounts;
+};
 
-type RecordMerge<RecordType> = { outcome: MergeOutcome; write: RecordType | null };
+type RecordMerge<RecordType> = { outcome: MergeOutcome; record: RecordType; isChanged: boolean };
 
 const METADATA_KEYS = ['id', 'createdAt', 'updatedAt'];
 
@@ -47,21 +51,24 @@ function mergeFields<RecordType extends object>(
     current: fillEmptyFields(current, incoming),
     incoming: fillEmptyFields(incoming, current),
   };
-  const write = hasSameContent(mergedByWinner[winner], current) ? null : mergedByWinner[winner];
+  const record = mergedByWinner[winner];
+  const isChanged = !hasSameContent(record, current);
   if (!hasSameContent(mergedByWinner.current, mergedByWinner.incoming)) {
-    return { outcome: 'conflicting', write };
+    return { outcome: 'conflicting', record, isChanged };
   }
-  return { outcome: write ? 'completed' : 'unchanged', write };
+  return { outcome: isChanged ? 'completed' : 'unchanged', record, isChanged };
 }
 
 function createPlan<RecordType>(merges: readonly RecordMerge<RecordType>[]): MergePlan<RecordType> {
   const counts: MergeCounts = { added: 0, completed: 0, conflicting: 0, unchanged: 0 };
   const writes: RecordType[] = [];
-  for (const { outcome, write } of merges) {
+  const conflicts: RecordType[] = [];
+  for (const { outcome, record, isChanged } of merges) {
     counts[outcome] += 1;
-    if (write) writes.push(write);
+    if (isChanged) writes.push(record);
+    if (outcome === 'conflicting') conflicts.push(record);
   }
-  return { writes, counts };
+  return { writes, conflicts, counts };
 }
 
 export function mergeProfile(
@@ -70,7 +77,7 @@ export function mergeProfile(
   winner: Winner,
 ): MergePlan<Profile> {
   if (!incoming) return createPlan([]);
-  if (!current) return createPlan([{ outcome: 'added', write: incoming }]);
+  if (!current) return createPlan([{ outcome: 'added', record: incoming, isChanged: true }]);
   return createPlan([mergeFields(current, incoming, winner)]);
 }
 
@@ -85,7 +92,7 @@ function indexByDate(entries: readonly JournalEntry[]): Map<string, JournalEntry
 }
 
 /** Matches entries by date, because the journal has one entry per date. */
-export function mergeEntries(
+export function mergeByDate(
   current: readonly JournalEntry[],
   incoming: readonly JournalEntry[],
   winner: Winner,
@@ -102,7 +109,7 @@ export function mergeEntries(
     // If the id is in use on another date, writing it would overwrite that day.
     const id = usedIds.has(entry.id) ? createId() : entry.id;
     usedIds.add(id);
-    return { outcome: 'added', write: { ...entry, id } };
+    return { outcome: 'added', record: { ...entry, id }, isChanged: true };
   });
   return createPlan(merges);
 }
@@ -118,9 +125,9 @@ export function mergeById<RecordType extends { id: string }>(
 
   const merges = [...incomingById.values()].map((record): RecordMerge<RecordType> => {
     const match = currentById.get(record.id);
-    if (!match) return { outcome: 'added', write: record };
-    if (hasSameContent(match, record)) return { outcome: 'unchanged', write: null };
-    return { outcome: 'conflicting', write: winner === 'incoming' ? record : null };
+    if (!match) return { outcome: 'added', record, isChanged: true };
+    if (hasSameContent(match, record)) return { outcome: 'unchanged', record, isChanged: false };
+    return { outcome: 'conflicting', record, isChanged: winner === 'incoming' };
   });
   return createPlan(merges);
 }

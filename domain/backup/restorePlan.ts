@@ -1,19 +1,22 @@
+import type { Product } from '../food';
+import type { JournalEntry } from '../journalEntry';
+import type { Profile } from '../profile';
 import type { Recipe, RecipeDraft } from '../recipe';
-import type { BackupSection, UserData } from './backupFile';
-import {
-  mergeById,
-  mergeEntries,
-  mergeProfile,
-  type MergeCounts,
-  type Winner,
-} from './mergeRecords';
+import type { UserData } from './backupFile';
+import { mergeByDate, mergeById, mergeProfile, type MergePlan, type Winner } from './mergeRecords';
 
 export type RestorePlan = {
+  sections: {
+    profile: MergePlan<Profile>;
+    entries: MergePlan<JournalEntry>;
+    products: MergePlan<Product>;
+    recipes: MergePlan<Recipe>;
+    drafts: MergePlan<RecipeDraft>;
+  };
   /** The records to upsert by id. */
   writes: UserData;
   writeCount: number;
   conflictCount: number;
-  counts: Record<BackupSection, MergeCounts>;
 };
 
 /** A draft older than its saved recipe would reopen the editor with outdated content. */
@@ -32,30 +35,26 @@ export function planRestore(
   winner: Winner,
   createId: () => string,
 ): RestorePlan {
-  const profile = mergeProfile(current.profile, backup.profile, winner);
-  const entries = mergeEntries(current.entries, backup.entries, winner, createId);
-  const products = mergeById(current.products, backup.products, winner);
-  const recipes = mergeById(current.recipes, backup.recipes, winner);
   const backupDrafts = omitSupersededDrafts(backup.drafts, current.recipes);
-  const drafts = mergeById(current.drafts, backupDrafts, winner);
-  const plans = [profile, entries, products, recipes, drafts];
+  const sections = {
+    profile: mergeProfile(current.profile, backup.profile, winner),
+    entries: mergeByDate(current.entries, backup.entries, winner, createId),
+    products: mergeById(current.products, backup.products, winner),
+    recipes: mergeById(current.recipes, backup.recipes, winner),
+    drafts: mergeById(current.drafts, backupDrafts, winner),
+  };
+  const plans = Object.values(sections);
 
   return {
+    sections,
     writes: {
-      profile: profile.writes[0] ?? null,
-      entries: entries.writes,
-      products: products.writes,
-      recipes: recipes.writes,
-      drafts: drafts.writes,
+      profile: sections.profile.writes[0] ?? null,
+      entries: sections.entries.writes,
+      products: sections.products.writes,
+      recipes: sections.recipes.writes,
+      drafts: sections.drafts.writes,
     },
     writeCount: plans.reduce((sum, plan) => sum + plan.writes.length, 0),
-    conflictCount: plans.reduce((sum, plan) => sum + plan.counts.conflicting, 0),
-    counts: {
-      profile: profile.counts,
-      entries: entries.counts,
-      products: products.counts,
-      recipes: recipes.counts,
-      drafts: drafts.counts,
-    },
+    conflictCount: plans.reduce((sum, plan) => sum + plan.conflicts.length, 0),
   };
 }

@@ -1,4 +1,4 @@
-import { mergeEntries, type MergePlan } from '../backup/mergeRecords';
+import { mergeByDate, type MergePlan } from '../backup/mergeRecords';
 import { getTimestamp } from '../dates';
 import type { JournalEntry } from '../journalEntry';
 import type { ImportedDay } from './types';
@@ -11,5 +11,5 @@ export function planImport(
 ): MergePlan<JournalEntry> {
   const createdAt = getTimestamp();
   const entries = days.map((day) => ({ id: createId(), ...day, createdAt }));
-  return mergeEntries(currentEntries, entries, 'current', createId);
+  return mergeByDate(currentEntries, entries, 'current', createId);
 }

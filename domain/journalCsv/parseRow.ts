@@ -84,7 +84,7 @@ export function parseRow(
 
   const note = parseNoteCell(getCell(row, roles, 'note'));
   if (note.length > MAX_TEXT_LENGTH.note) return { lineNumber, reason: { code: 'noteTooLong' } };
-  if (measurements.length === 0 && note === '') return { lineNumber, reason: { code: 'noValues' } };
+  if (measurements.length === 0) return { lineNumber, reason: { code: 'noValues' } };
 
   const time = dateCell.time ?? extractTime(normalizeCell(getCell(row, roles, 'time'))).time;
   return { lineNumber, dateCell: { ...dateCell, time }, measurements, note };

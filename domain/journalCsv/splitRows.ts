@@ -1,5 +1,6 @@
 import { parse } from 'papaparse';
 
+import { MAX_TEXT_LENGTH } from '../limits';
 import type { CsvRow } from './types';
 
 export type SplitResult = {
@@ -9,9 +10,12 @@ export type SplitResult = {
   isTruncated: boolean;
 };
 
+// An unbounded repetition overflows the regular expression stack on millions of escaped quotes.
+const QUOTED_TEXT_SOURCE = `"[^"]*(?:""[^"]*){0,${MAX_TEXT_LENGTH.note}}"`;
+
 /** Papa Parse supports one kind of line end per file, and no space before an opening quote. */
 function normalizeCsv(text: string, delimiter: string): string {
-  const quotedCellPattern = new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  const quotedCellPattern = new RegExp(`(^|[\\n${delimiter}]) *(${QUOTED_TEXT_SOURCE})`, 'g');
   return text.replace(/\r\n?/g, '\n').replace(quotedCellPattern, '$1$2');
 }
 

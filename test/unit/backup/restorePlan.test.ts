@@ -39,7 +39,7 @@ test.each(['current', 'incoming'])('equal data needs no write when %s wins', (wi
 
 test('a different timestamp alone is not a conflict', () => {
   const current = { products: [{ ...products[0], updatedAt: '2026-05-01T00:00:00.000Z' }] };
-  expect(createPlan(current, { products }).counts.products.unchanged).toBe(1);
+  expect(createPlan(current, { products }).sections.products.counts.unchanged).toBe(1);
 });
 
 test.each([

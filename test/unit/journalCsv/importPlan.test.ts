@@ -25,6 +25,7 @@ test('a second import changes nothing', async () => {
   const { writes } = await planFile([], FILE);
   expect(await planFile(writes, FILE)).toEqual({
     writes: [],
+    conflicts: [],
     counts: { added: 0, completed: 0, conflicting: 0, unchanged: 2 },
   });
 });

@@ -17,7 +17,7 @@ test.each([
   ['2025-05-03,44 lb,', { code: 'outOfRange', key: 'weightKg', value: 44, unit: 'lb' }],
   ['2025-05-03,70,tea,cake', { code: 'extraCells' }],
   ['2025-05-03,70,4,', { code: 'extraCells' }],
-  ['2025-05-03,--,', { code: 'noValues' }],
+  ['2025-05-03,--,only a note', { code: 'noValues' }],
   ['2025-05-02,72,', { code: 'laterReading' }],
 ])('skips only the line "%s"', async (line, expectedReason) => {
   expect(await readCsv(`${HEADER}\n2025-05-02,71,\n${line}`)).toMatchObject({
@@ -28,6 +28,11 @@ test.each([
 
 test('skips a line whose note has over 2,000 characters', async () => {
   const { skippedLines } = await readCsv(`${HEADER}\n2025-05-02,71,${'a'.repeat(2001)}`);
+  expect(skippedLines).toEqual([{ lineNumber: 2, reason: { code: 'noteTooLong' } }]);
+});
+
+test('skips a note of millions of quotes without overflowing the stack', async () => {
+  const { skippedLines } = await readCsv(`${HEADER}\n2025-05-02,71,${'"'.repeat(19_000_000)}`);
   expect(skippedLines).toEqual([{ lineNumber: 2, reason: { code: 'noteTooLong' } }]);
 });
 

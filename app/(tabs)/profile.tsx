@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { ActionRow } from '@/components/common/ActionRow';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { DataSection } from '@/components/data/DataSection';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabHeading } from '@/components/layout/TabHeading';
@@ -20,6 +21,7 @@ export default function ProfileRoute() {
       <ScrollContent ref={scrollRef}>
         <TabHeading title={strings.profile.title} subtitle={strings.profile.subtitle} />
         <ProfileFields form={form} />
+        <DataSection />
         <ActionRow
           isStandalone
           icon="information-circle-outline"

@@ -1,0 +1,39 @@
+import { strings } from '@/constants/i18n';
+import { formatMeasurement, formatShortDate } from '@/constants/i18n/format';
+import type { ImportedDay } from '@/domain/journalCsv/types';
+import { CIRCUMFERENCE_KEYS } from '@/domain/measurements';
+import { selectUnitSystem } from '@/store/selectors';
+import { useAppStore } from '@/store/useAppStore';
+
+import { AppText } from '../common/AppText';
+import { Column, Row } from '../common/Flex';
+
+type ImportedDayRowProps = { day: ImportedDay };
+
+export function ImportedDayRow({ day }: ImportedDayRowProps) {
+  const unitSystem = useAppStore(selectUnitSystem);
+  const circumferences = CIRCUMFERENCE_KEYS.flatMap((key) => {
+    const value = day[key];
+    if (value === null) return [];
+    return `${strings.measurements.labels[key]} ${formatMeasurement(key, value, unitSystem)}`;
+  });
+  const details = [...circumferences, day.note].filter((detail) => detail !== '').join(' · ');
+
+  return (
+    <Column>
+      <Row isSpread isWrapping>
+        <AppText color="textSoft">{formatShortDate(day.date)}</AppText>
+        {day.weightKg !== null && (
+          <AppText variant="label">
+            {formatMeasurement('weightKg', day.weightKg, unitSystem)}
+          </AppText>
+        )}
+      </Row>
+      {details !== '' && (
+        <AppText variant="caption" color="textFaint" numberOfLines={2}>
+          {details}
+        </AppText>
+      )}
+    </Column>
+  );
+}

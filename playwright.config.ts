@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './scripts/findChromium';
+import { getLaunchOptions } from './scripts/chromium';
 
 const buildDirectory = process.env.WEB_BUILD_DIRECTORY ?? 'dist';
 const port = Number(process.env.WEB_PORT ?? 4310);
@@ -18,7 +18,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
   },
   webServer: {
     command: `npx sirv ${buildDirectory} --single --quiet --host 127.0.0.1 --port ${port}`,

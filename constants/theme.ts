@@ -109,6 +109,7 @@ export const textStyles = {
   heading: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
   subheading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },
   input: { fontFamily: fonts.regular, fontSize: 17, letterSpacing: 0 },
+  multilineInput: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 26 },
   label: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   captionBold: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },

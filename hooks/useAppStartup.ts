@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { fonts } from '@/constants/theme';
+import { fileTransfer } from '@/services/files/fileTransfer';
 import { subscribeToExternalWrites } from '@/store/persistence/platformStorage';
 import { useAppStore } from '@/store/useAppStore';
 
@@ -26,6 +27,7 @@ export function useAppStartup(): boolean {
   useEffect(() => {
     const { loadData, applyExternalWrites } = useAppStore.getState();
     void loadData();
+    fileTransfer.deleteTemporaryFiles();
     return subscribeToExternalWrites(applyExternalWrites);
   }, []);
 

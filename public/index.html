@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
+      ::selection {
+        background: #6d3de6;
+      }
     </style>
   </head>
   <body>

@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import { BRAND_MARK } from '@/constants/brandMark';
 import { colors } from '@/constants/theme';
 
-import { findChromium } from './findChromium';
+import { getLaunchOptions } from './chromium';
 
 const TILE_BACKGROUND = `linear-gradient(160deg, ${colors.accentDeep}, ${colors.wash} 55%, ${colors.washEnd})`;
 
@@ -32,7 +32,7 @@ function createMarkSvg(size: number): string {
 }
 
 async function buildIcons() {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
   for (const { name, size, markScale, background } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     const style = `margin:0;height:100vh;display:grid;place-items:center;background:${background}`;

@@ -21,10 +21,13 @@ export type StoredData = {
   drafts: RecordsById<RecipeDraft>;
 };
 
+/** The value of `usage` while no usage record is stored. */
+export const DEFAULT_USAGE: Usage = { lastBackupAt: null, productPickedAt: {} };
+
 export function createEmptyData(): StoredData {
   return {
     profile: null,
-    usage: { lastBackupAt: null, productPickedAt: {} },
+    usage: DEFAULT_USAGE,
     entries: {},
     products: {},
     recipes: {},

@@ -7,6 +7,7 @@ import { PrefilledChoiceField } from '@/components/calculators/PrefilledChoiceFi
 import { PrefilledMeasurementField } from '@/components/calculators/PrefilledMeasurementField';
 import { PrefilledTapeCard } from '@/components/calculators/PrefilledTapeCard';
 import { Card } from '@/components/common/Card';
+import { FieldPair } from '@/components/common/FieldPair';
 import { strings } from '@/constants/i18n';
 import { getBodyFatSites } from '@/domain/bodyFat';
 
@@ -23,8 +24,10 @@ export default function BodyFatRoute() {
       </Card>
       <PrefilledTapeCard getSiteKeys={getBodyFatSites} />
       <Card>
-        <AgeField isOptional />
-        <PrefilledMeasurementField name="weightKg" isOptional />
+        <FieldPair>
+          <AgeField isOptional />
+          <PrefilledMeasurementField name="weightKg" isOptional />
+        </FieldPair>
       </Card>
       <BodyFatDetails />
     </CalculatorScreen>

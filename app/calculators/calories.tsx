@@ -5,6 +5,7 @@ import { CalorieSummary } from '@/components/calculators/CalorieSummary';
 import { PrefilledChoiceField } from '@/components/calculators/PrefilledChoiceField';
 import { PrefilledMeasurementField } from '@/components/calculators/PrefilledMeasurementField';
 import { Card } from '@/components/common/Card';
+import { FieldPair } from '@/components/common/FieldPair';
 import { Notice } from '@/components/common/Notice';
 import { strings } from '@/constants/i18n';
 
@@ -14,9 +15,11 @@ export default function CaloriesRoute() {
     <CalculatorScreen title={title} result={<CalorieSummary />}>
       <Card>
         <PrefilledChoiceField name="sex" />
-        <AgeField />
         <PrefilledMeasurementField name="heightCm" />
-        <PrefilledMeasurementField name="weightKg" />
+        <FieldPair>
+          <AgeField />
+          <PrefilledMeasurementField name="weightKg" />
+        </FieldPair>
       </Card>
       <Card>
         <PrefilledChoiceField name="goal" />

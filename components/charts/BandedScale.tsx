@@ -5,7 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { AppText } from '@/components/common/AppText';
 import { CATEGORY_TONES, type BodyCategory } from '@/constants/categoryTones';
 import { strings } from '@/constants/i18n';
-import { colors, radii, sizes, space, tones } from '@/constants/theme';
+import { colors, PINNED_MAX_FONT_SCALE, radii, sizes, space, tones } from '@/constants/theme';
 import type { Bands } from '@/domain/bands';
 import type { Range } from '@/domain/limits';
 
@@ -91,6 +91,7 @@ export const BandedScale = memo(function BandedScale({
             variant={band.category === category ? 'microBold' : 'micro'}
             color={band.category === category ? 'text' : 'textFaint'}
             numberOfLines={1}
+            maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
             adjustsFontSizeToFit
             isCentered
             style={styles.label}
@@ -105,7 +106,8 @@ export const BandedScale = memo(function BandedScale({
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row' },
-  label: { flex: 1 },
+  // The negative margin lets a long label overhang its band slightly on a narrow screen.
+  label: { flex: 1, marginHorizontal: -space.xxs },
   track: { paddingVertical: space.xs },
   tape: { borderRadius: sizes.bar, overflow: 'hidden' },
   marker: {

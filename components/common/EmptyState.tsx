@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors, space } from '@/constants/theme';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -17,6 +18,7 @@ type EmptyStateProps = {
 };
 
 const DIAL_SIZE = 128;
+const COMPACT_DIAL_SIZE = 84;
 const DIAL_RADIUS = DIAL_SIZE / 2;
 const TICK_COUNT = 60;
 
@@ -29,14 +31,21 @@ const TICKS_PATH = Array.from({ length: TICK_COUNT }, (_, index) => {
 }).join(' ');
 
 export function EmptyState({ icon, title, message, headingLevel = 2, children }: EmptyStateProps) {
+  const { isCompact } = useLayoutMetrics();
+  const size = isCompact ? COMPACT_DIAL_SIZE : DIAL_SIZE;
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.dial}>
-        <Svg width={DIAL_SIZE} height={DIAL_SIZE} style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={[styles.dial, { width: size, height: size }]}>
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`0 0 ${DIAL_SIZE} ${DIAL_SIZE}`}
+          style={StyleSheet.absoluteFill}
+        >
           <Path d={TICKS_PATH} stroke={colors.accent} strokeWidth={1.5} strokeLinecap="round" />
           <Circle cx="50%" cy="50%" r={DIAL_RADIUS - space.lg} fill={colors.accentSoft} />
         </Svg>
-        <Icon name={icon} color={colors.accentLight} size={space.xxxl} />
+        <Icon name={icon} color={colors.accentLight} size={size / 3} />
       </View>
       <AppText variant="heading" headingLevel={headingLevel} isCentered style={styles.text}>
         {title}
@@ -58,8 +67,6 @@ const styles = StyleSheet.create({
     padding: space.md,
   },
   dial: {
-    width: DIAL_SIZE,
-    height: DIAL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: space.xs,

@@ -5,6 +5,7 @@ import { colors, fonts, sizes, space, textStyles } from '@/constants/theme';
 
 import { AppText, MaxFontScaleContext } from './AppText';
 import { getWellStyle } from './FieldFrame';
+import { getSelectOnFocusProps } from './platformInput';
 
 export type InputWellProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   ref?: Ref<TextInput>;
@@ -23,7 +24,6 @@ export type InputWellProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
 const NUMERIC_INPUT_PROPS: TextInputProps = {
   inputMode: 'decimal',
   enterKeyHint: 'done',
-  selectTextOnFocus: true,
   autoCorrect: false,
 };
 
@@ -42,6 +42,11 @@ export function InputWell({
   const [isFocused, setIsFocused] = useState(false);
   const maxFontScale = useContext(MaxFontScaleContext);
 
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <View style={getWellStyle(isFocused, hasError)}>
       {leading}
@@ -59,15 +64,12 @@ export function InputWell({
           isCentered && styles.centered,
           inputProps.multiline && styles.multiline,
         ]}
-        onFocus={() => {
-          setIsFocused(true);
-          onFocus?.();
-        }}
+        onFocus={handleFocus}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();
         }}
-        {...(isNumeric && NUMERIC_INPUT_PROPS)}
+        {...(isNumeric && { ...NUMERIC_INPUT_PROPS, ...getSelectOnFocusProps(handleFocus) })}
         {...inputProps}
       />
       {unit !== undefined && (
@@ -95,6 +97,11 @@ const styles = StyleSheet.create({
   },
   numeric: { fontFamily: fonts.bold, paddingRight: space.xxs },
   centered: { textAlign: 'center' },
-  multiline: { minHeight: 2 * sizes.field, paddingVertical: space.sm, verticalAlign: 'top' },
+  multiline: {
+    ...textStyles.multilineInput,
+    minHeight: 2 * sizes.field,
+    paddingVertical: space.sm,
+    verticalAlign: 'top',
+  },
   unit: { paddingRight: space.sm },
 });

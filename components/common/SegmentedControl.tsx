@@ -2,6 +2,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, PINNED_MAX_FONT_SCALE, radii, space } from '@/constants/theme';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -25,6 +26,7 @@ export function SegmentedControl<Option extends string | number>({
   onChange,
 }: ChoiceProps<Option>) {
   const groupId = useId();
+  const { isCompact } = useLayoutMetrics();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -39,11 +41,12 @@ export function SegmentedControl<Option extends string | number>({
           style={[
             styles.segment,
             options.length === 2 && styles.half,
+            value === null && styles.unchosen,
             option === value && styles.selected,
           ]}
         >
           <AppText
-            variant="captionBold"
+            variant={isCompact && options.length > 3 ? 'microBold' : 'captionBold'}
             color={option === value ? 'text' : 'textSoft'}
             maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
             isCentered
@@ -70,6 +73,7 @@ export function SegmentedControl<Option extends string | number>({
 const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
+    gap: space.hair,
     padding: space.xxs,
     borderRadius: radii.xl,
     backgroundColor: colors.well,
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   half: { flexBasis: 0 },
+  unchosen: { backgroundColor: colors.track },
   selected: { backgroundColor: colors.accentDeep },
 });

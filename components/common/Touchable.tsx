@@ -8,7 +8,7 @@ import {
 
 import { opacities, sizes } from '@/constants/theme';
 
-import { getSpaceKeyProps } from './keyboardActivation';
+import { getSpaceKeyProps } from './platformInput';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;

@@ -4,7 +4,7 @@ import { useRestore } from '@/hooks/data/useRestore';
 
 import { Button } from '../common/Button';
 import { BottomBar } from '../layout/BottomBar';
-import { ModalScreen } from '../layout/ModalScreen';
+import { FullScreenModal } from '../layout/FullScreenModal';
 import { ScrollContent } from '../layout/ScrollContent';
 import { RestoreConflicts } from './RestoreConflicts';
 import { RestoreSummary } from './RestoreSummary';
@@ -17,7 +17,7 @@ export function RestoreScreen({ backup, onClose }: RestoreScreenProps) {
   const { restore } = strings.data;
 
   return (
-    <ModalScreen title={restore.title} onClose={onClose}>
+    <FullScreenModal title={restore.title} onClose={onClose}>
       {savedFraction !== null ? (
         <SavingProgress title={restore.saving} fraction={savedFraction} />
       ) : (
@@ -37,6 +37,6 @@ export function RestoreScreen({ backup, onClose }: RestoreScreenProps) {
           </BottomBar>
         </>
       )}
-    </ModalScreen>
+    </FullScreenModal>
   );
 }

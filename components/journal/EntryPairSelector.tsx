@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Row } from '@/components/common/Flex';
+import { FieldPair } from '@/components/common/FieldPair';
 import { PickerButton } from '@/components/common/PickerButton';
 import { strings } from '@/constants/i18n';
 import { formatShortDate } from '@/constants/i18n/format';
@@ -20,8 +19,6 @@ type EntryPairSelectorProps = {
   onChange: (pair: EntryPair) => void;
 };
 
-const SIDES = ['earlier', 'later'] as const;
-
 export function EntryPairSelector({ entries, pair, onChange }: EntryPairSelectorProps) {
   const [pickerSide, setPickerSide] = useState<keyof EntryPair | null>(null);
   const text = strings.journal.compare;
@@ -29,19 +26,22 @@ export function EntryPairSelector({ entries, pair, onChange }: EntryPairSelector
   const tapePair = getFirstAndLatest(entries.filter(hasTapeMeasurement));
   const isTapePairShown = tapePair?.earlier === pair.earlier && tapePair.later === pair.later;
 
+  function renderPickerButton(side: keyof EntryPair) {
+    return (
+      <PickerButton
+        label={text[side]}
+        text={formatShortDate(pair[side].date)}
+        onPress={() => setPickerSide(side)}
+      />
+    );
+  }
+
   return (
     <Card>
-      <Row gap="xs" align="stretch">
-        {SIDES.map((side) => (
-          <PickerButton
-            key={side}
-            label={text[side]}
-            text={formatShortDate(pair[side].date)}
-            style={styles.side}
-            onPress={() => setPickerSide(side)}
-          />
-        ))}
-      </Row>
+      <FieldPair>
+        {renderPickerButton('earlier')}
+        {renderPickerButton('later')}
+      </FieldPair>
       <AppText variant="captionBold" color="textSoft" isCentered>
         {text.dayCount(toEpochDay(pair.later.date) - toEpochDay(pair.earlier.date))}
       </AppText>
@@ -66,5 +66,3 @@ export function EntryPairSelector({ entries, pair, onChange }: EntryPairSelector
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ side: { flex: 1 } });

@@ -2,7 +2,7 @@ import { FlatList } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { SelectableRow } from '@/components/common/SelectableRow';
-import { ModalScreen } from '@/components/layout/ModalScreen';
+import { FullScreenModal } from '@/components/layout/FullScreenModal';
 import { useScrollProps } from '@/components/layout/ScrollContent';
 import { strings } from '@/constants/i18n';
 import { formatLongDate, formatMeasurement } from '@/constants/i18n/format';
@@ -22,7 +22,7 @@ export function EntryPicker({ entries, selectedId, onPick, onClose }: EntryPicke
   const unitSystem = useAppStore(selectUnitSystem);
   const { pickerTitle, tapeBadge } = strings.journal.compare;
   return (
-    <ModalScreen title={pickerTitle} onClose={onClose}>
+    <FullScreenModal title={pickerTitle} onClose={onClose}>
       <FlatList
         {...useScrollProps(space.xs)}
         data={entries}
@@ -42,6 +42,6 @@ export function EntryPicker({ entries, selectedId, onPick, onClose }: EntryPicke
           />
         )}
       />
-    </ModalScreen>
+    </FullScreenModal>
   );
 }

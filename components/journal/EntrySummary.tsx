@@ -18,18 +18,18 @@ import { convertFromMetric, UNITS, type UnitSystem } from '@/domain/units';
 
 type EntrySummaryProps = { entry: JournalEntry; unitSystem: UnitSystem };
 
-function describeTape(entry: JournalEntry, unitSystem: UnitSystem): string {
+function describeTape(entry: JournalEntry, unitSystem: UnitSystem): string[] {
   return CIRCUMFERENCE_KEYS.flatMap((key) => {
     const value = entry[key];
     return value === null
       ? []
       : `${strings.measurements.labels[key]} ${formatMeasurement(key, value, unitSystem)}`;
-  }).join(' · ');
+  });
 }
 
 export const EntrySummary = memo(function EntrySummary({ entry, unitSystem }: EntrySummaryProps) {
   const { date, weightKg, note } = entry;
-  const tapeText = describeTape(entry, unitSystem);
+  const tapeTexts = describeTape(entry, unitSystem);
   const unit = UNITS[unitSystem].mass;
 
   return (
@@ -61,10 +61,14 @@ export const EntrySummary = memo(function EntrySummary({ entry, unitSystem }: En
           />
         )}
       </Row>
-      {tapeText !== '' && (
-        <AppText variant="caption" color="textSoft">
-          {tapeText}
-        </AppText>
+      {tapeTexts.length > 0 && (
+        <Row gap="xxs" isWrapping>
+          {tapeTexts.map((tapeText) => (
+            <AppText key={tapeText} variant="caption" color="textSoft" style={styles.tape}>
+              {tapeText}
+            </AppText>
+          ))}
+        </Row>
       )}
     </Column>
   );
@@ -80,4 +84,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   weight: { paddingRight: space.xxs },
+  tape: {
+    paddingHorizontal: space.xs,
+    paddingVertical: space.hair,
+    borderRadius: radii.sm,
+    backgroundColor: colors.well,
+  },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { DiscardDialog } from '@/components/common/DiscardDialog';
-import { ModalScreen } from '@/components/layout/ModalScreen';
+import { FullScreenModal } from '@/components/layout/FullScreenModal';
 import { BarcodeScanner } from '@/components/scanner/BarcodeScanner';
 import { strings } from '@/constants/i18n';
 import { createSelection, type FoodSelection, type Product } from '@/domain/food';
@@ -74,7 +74,7 @@ export function FoodPicker({ title, onPick, onClose }: FoodPickerProps) {
   }
 
   return (
-    <ModalScreen title={getStepTitle()} onClose={goBack}>
+    <FullScreenModal title={getStepTitle()} onClose={goBack}>
       {step.name === 'search' && (
         <FoodPickerSearch
           query={query}
@@ -94,6 +94,6 @@ export function FoodPicker({ title, onPick, onClose }: FoodPickerProps) {
       {isAskingToDiscard && (
         <DiscardDialog onDiscard={returnToSearch} onCancel={() => setIsAskingToDiscard(false)} />
       )}
-    </ModalScreen>
+    </FullScreenModal>
   );
 }

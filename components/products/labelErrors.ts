@@ -14,10 +14,11 @@ export function getNutrientError(
   input: LabelInput,
   label: LabelResult,
 ): string | undefined {
-  const { aboveLimit, macroSum } = strings.products.form;
+  const { aboveLimit, macroSum, valueRequired } = strings.products.form;
   const labelValue = label.values[nutrient];
 
   if (labelValue.status === 'invalid') {
+    if (input[nutrient].trim() === '') return valueRequired;
     return getNumberError(
       input[nutrient],
       getLabelRule(nutrient, input),

@@ -5,20 +5,21 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
+import { FieldError } from '@/components/common/FieldError';
 import { Column, Row } from '@/components/common/Flex';
 import { IconButton } from '@/components/common/IconButton';
-import { TextField } from '@/components/common/TextField';
+import { InputWell } from '@/components/common/InputWell';
 import { PortionChips } from '@/components/products/PortionChips';
 import { strings } from '@/constants/i18n';
 import { getNumberError } from '@/constants/i18n/fieldMessages';
 import { formatNutrient } from '@/constants/i18n/format';
-import { space } from '@/constants/theme';
 import { removeRow, revertRows, setRowGrams } from '@/domain/draftEdits';
 import { NUMBER_RULES } from '@/domain/numberRules';
 import { calculateAmounts } from '@/domain/nutrients';
 import type { DraftRow } from '@/domain/recipe';
 import { parseRowGrams } from '@/domain/recipeDraft';
 import { getSnapshotStatus } from '@/domain/snapshotStatus';
+import { useDeferredError } from '@/hooks/useDeferredError';
 import { useFocusRequest } from '@/hooks/useFocusRequest';
 import type { DraftUpdater } from '@/hooks/useRecipeDraft';
 import { useToast } from '@/hooks/useToast';
@@ -48,6 +49,12 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
   const text = strings.recipes;
   const { gramUnit } = strings.nutrients;
   const grams = parseRowGrams(row);
+  const error = getNumberError(gramsText, NUMBER_RULES.grams, gramUnit);
+  const { visibleError, startTyping, stopTyping } = useDeferredError(
+    error,
+    gramsText === '',
+    submitCount,
+  );
   const changeGrams = (nextText: string) =>
     updateDraft((draft) => setRowGrams(draft, row, nextText));
 
@@ -63,7 +70,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
   return (
     <Column testID="ingredient" gap="xs">
       <Row>
-        <AppText variant="label" style={styles.flexible}>
+        <AppText variant="label" style={styles.name}>
           {snapshot.name}
         </AppText>
         <AppText variant="caption" color={grams === null ? 'caution' : 'textSoft'}>
@@ -77,26 +84,31 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
           <Badge label={text.rowStatuses[status]} tone="caution" />
         </Row>
       )}
-      <Row gap="xxs" align="start">
-        <TextField
-          ref={inputRef}
-          label={text.amountOf(snapshot.name)}
-          isLabelHidden
-          isNumeric
-          unit={gramUnit}
-          value={gramsText}
-          error={getNumberError(gramsText, NUMBER_RULES.grams, gramUnit)}
-          submitCount={submitCount}
-          style={styles.flexible}
-          onChangeText={changeGrams}
-          onFocus={() => onActivate(rowId)}
-        />
+      {/* Above the field, where the keyboard and the totals bar cannot cover it. */}
+      {visibleError !== undefined && <FieldError message={visibleError} />}
+      <Row gap="xxs">
+        <Column isFlexible>
+          <InputWell
+            ref={inputRef}
+            label={text.amountOf(snapshot.name)}
+            isNumeric
+            unit={gramUnit}
+            value={gramsText}
+            hasError={visibleError !== undefined}
+            onChangeText={(nextText) => {
+              startTyping();
+              changeGrams(nextText);
+            }}
+            onFocus={() => onActivate(rowId)}
+            onBlur={stopTyping}
+          />
+        </Column>
         <Button
           label={text.swap}
           aria-label={text.swapRow(snapshot.name)}
           icon="swap-horizontal"
           variant="text"
-          style={styles.action}
+
           onPress={() =>
             router.navigate({ pathname: '/substitute', params: { recipe: recipeId, row: rowId } })
           }
@@ -104,7 +116,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
         <IconButton
           icon="close"
           label={text.removeRow(snapshot.name)}
-          style={styles.action}
+
           onPress={removeIngredient}
         />
       </Row>
@@ -113,4 +125,4 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
   );
 });
 
-const styles = StyleSheet.create({ flexible: { flex: 1 }, action: { marginTop: space.xxs } });
+const styles = StyleSheet.create({ name: { flex: 1 } });

@@ -22,7 +22,7 @@ export function NutrientComparisonRow({ nutrient, before, after, difference }: N
           {formatNutrient(nutrient, before)}
         </AppText>
         <AppText variant="caption" color="textSoft" isCentered style={styles.label}>
-          {`${strings.nutrients.shortLabels[nutrient]} `}
+          {`${strings.nutrients.shortLabels[nutrient]}  `}
           <AppText variant="captionBold">{formatNutrientDifference(nutrient, difference)}</AppText>
         </AppText>
         <AppText variant="captionBold" style={styles.after}>

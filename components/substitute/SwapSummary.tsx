@@ -7,6 +7,7 @@ import { strings } from '@/constants/i18n';
 import { formatGrouped } from '@/constants/i18n/format';
 import { LIMITS } from '@/domain/limits';
 import { findBasisError } from '@/domain/substitution';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { SwapForm } from '@/hooks/useSwapForm';
 
 type SwapSummaryProps = { form: SwapForm };
@@ -20,6 +21,7 @@ function getPrompt({ original, replacement }: SwapForm): string {
 
 export function SwapSummary({ form }: SwapSummaryProps) {
   const { pair, basis, substitution, hasDeletedProduct } = form;
+  const { isCompact } = useLayoutMetrics();
   const basisError = pair && findBasisError(pair, basis);
 
   if (hasDeletedProduct)
@@ -44,7 +46,7 @@ export function SwapSummary({ form }: SwapSummaryProps) {
         ) : (
           <Column>
             <Quantity
-              variant="hero"
+              variant={isCompact ? 'title' : 'hero'}
               value={formatGrouped(replacementGrams)}
               unit={strings.nutrients.gramUnit}
             />

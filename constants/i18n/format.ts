@@ -33,7 +33,7 @@ export function formatGrouped(value: number): string {
 
 export function formatSigned(value: number, maxDecimalCount = 1): string {
   const rounded = roundTo(value, maxDecimalCount);
-  if (rounded === 0) return '0';
+  if (rounded === 0) return '±0';
   return `${rounded < 0 ? MINUS_SIGN : '+'}${Math.abs(rounded)}`;
 }
 

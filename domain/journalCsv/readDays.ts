@@ -1,6 +1,6 @@
 import type { IsoDate } from '../dates';
 import { createDateOrderQuestion, detectDateOrder } from './dateOrder';
-import { mapInSlices } from './mapInSlices';
+import { mapInSlices } from '../timeSlices';
 import { parseRow, type ParsedRow } from './parseRow';
 import { combineReadings, createReading } from './readings';
 import type {

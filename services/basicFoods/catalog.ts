@@ -1,7 +1,7 @@
 import type { BasicFood, FoodSnapshot } from '@/domain/food';
 import { selectSwaps, type SwapRequest } from '@/domain/suggestions/selectSwaps';
+import { mapInSlices } from '@/domain/timeSlices';
 import { createFoodIndex, type SearchDocument } from '@/services/foodSearch/foodIndex';
-import { processInSlices } from '@/services/foodSearch/timeSlices';
 
 import { createEverydayEntry, findEverydayMatch, type EverydayEntry } from './everydayMatch';
 import tableRows from './table.generated.json';
@@ -36,7 +36,7 @@ export async function createBasicFoodCatalog(): Promise<BasicFoodCatalog> {
   const everydayEntries: EverydayEntry[] = [];
   const documents: SearchDocument[] = [];
 
-  await processInSlices(tableRows as TableRow[], (row) => {
+  await mapInSlices(tableRows as TableRow[], (row) => {
     const entry = decodeRow(row);
     const { food, tier, aliases } = entry;
     const boost = TIER_BOOSTS[tier] - everydayEntries.length * BOOST_DECREMENT_PER_ROW;

@@ -1,9 +1,10 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { mapInSlices } from '@/domain/timeSlices';
+
 import { getQueryAlternatives, removeStopWords } from './queryAlternatives';
 import { calculateRelevance, calculateTermRelevance } from './ranking';
 import { findFuzzyTermMatches, findTermMatches, type TermMatches } from './termMatching';
-import { processInSlices } from './timeSlices';
 import { tokenizeLabels, tokenizeText } from './tokenize';
 
 export type SearchDocument = {
@@ -75,8 +76,8 @@ export function createFoodIndex(): FoodIndex {
   async function applyDocuments(documents: readonly SearchDocument[]): Promise<void> {
     const ids = new Set(documents.map((document) => document.id));
     const staleEntries = [...entriesById.values()].filter((entry) => !ids.has(entry.document.id));
-    await processInSlices(staleEntries, removeEntry);
-    await processInSlices(documents, upsertDocument);
+    await mapInSlices(staleEntries, removeEntry);
+    await mapInSlices(documents, upsertDocument);
   }
 
   /** The entries that match every query term, each with the sum of its best match qualities. */

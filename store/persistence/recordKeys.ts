@@ -1,4 +1,4 @@
-import { findRecord, type StoredData } from '../storedData';
+import { DEFAULT_USAGE, findRecord, type StoredData } from '../storedData';
 
 export const KEY_PREFIX = 'tapespoon/';
 /** Holds the raw value of an unreadable record that a new value replaced. */
@@ -33,6 +33,7 @@ export function parseRecordKey(key: string): RecordAddress | null {
 export function getRecordByKey(data: StoredData, key: string): object | null {
   const address = parseRecordKey(key);
   if (address === null) return null;
+  if (address.name === 'usage' && data.usage === DEFAULT_USAGE) return null;
   if (address.id === null) return data[address.name];
   return findRecord<object>(data[address.name], address.id) ?? null;
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { yieldToEventLoop } from '@/domain/timeSlices';
+
 import type { StoredData } from '../storedData';
 import type { ChangeSet } from './changeSet';
 import type { UnreadableRecord } from './readRecords';
@@ -20,7 +22,7 @@ export async function writeChangeSet(
   onProgress?: ProgressListener,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < changedKeys.length; startIndex += BATCH_SIZE) {
-    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (startIndex > 0) await yieldToEventLoop();
 
     const batchKeys = changedKeys.slice(startIndex, startIndex + BATCH_SIZE);
     const pairs = batchKeys.flatMap((key): [string, string][] => {

@@ -3,24 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { createStorageItems } from '@/dev/storageItems';
 
-import { ONLINE_RECORDS } from '../support/onlineRecords';
+import { fulfillFromRecords } from '../support/onlineRoute';
 
 export const OPEN_FOOD_FACTS_ORIGIN = 'https://world.openfoodfacts.org';
-
-function fulfillFromRecords(route) {
-  const { pathname, searchParams } = new URL(route.request().url());
-  if (pathname === '/cgi/search.pl') {
-    const term = searchParams.get('search_terms');
-    const products = ONLINE_RECORDS.filter((record) =>
-      record.product_name.toLowerCase().includes(term),
-    );
-    return route.fulfill({ json: { count: products.length, products } });
-  }
-  const product = ONLINE_RECORDS.find(({ code }) => pathname.endsWith(`/${code}.json`));
-  return route.fulfill(
-    product ? { json: { status: 1, product } } : { status: 404, json: { status: 0 } },
-  );
-}
 
 export const test = baseTest.extend({
   /** Mocks Open Food Facts, and fails the test on a request to any host but it and the app. */

@@ -75,6 +75,7 @@ export const products = {
       string
     >,
     servingSize: 'Serving size',
+    valueRequired: 'Enter a number, or 0 for none',
     summaryTitle: 'In 100 g',
     aboveLimit: (value: string, limit: string) =>
       `That is ${value} per 100 g. The most is ${limit}.`,

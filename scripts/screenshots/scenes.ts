@@ -1,0 +1,306 @@
+import type { Page } from '@playwright/test';
+
+import { LONG_RECIPE_ID } from '@/dev/generatedData';
+import { createSampleId } from '@/dev/sampleData';
+import { getBasicProductId } from '@/domain/food';
+
+type Step = (page: Page) => Promise<unknown>;
+
+export type DataSetName =
+  'empty' | 'sample' | 'imperial' | 'large' | 'edited' | 'damaged' | 'newer';
+
+export type Scene = { name: string; dataSet: DataSetName; path: string; steps: Step[] };
+
+function defineScene(name: string, dataSet: DataSetName, path: string, ...steps: Step[]): Scene {
+  return { name, dataSet, path, steps };
+}
+
+function pressControl(name: string, role: 'button' | 'radio' = 'button'): Step {
+  return (page) =>
+    page
+      .getByRole(role, { name: new RegExp(`^${name}`) })
+      .last()
+      .click();
+}
+
+function fillField(name: string, text: string): Step {
+  return (page) =>
+    page
+      .getByRole('textbox', { name: new RegExp(`^${name}`) })
+      .last()
+      .fill(text);
+}
+
+function pressTestId(testId: string): Step {
+  return (page) => page.getByTestId(testId).last().click();
+}
+
+function scrollToText(text: string): Step {
+  return (page) =>
+    page
+      .getByText(text)
+      .first()
+      .evaluate((element) => element.parentElement?.parentElement?.scrollIntoView());
+}
+
+function chooseCsvFile(text: string): Step {
+  return async (page) => {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      pressControl('Choose file')(page),
+    ]);
+    await chooser.setFiles({
+      name: 'weights.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    });
+  };
+}
+
+const failOnlineRequests: Step = (page) =>
+  page.route(/^https:/, (route) => route.fulfill({ status: 503 }));
+const failStorageWrites: Step = (page) =>
+  page.evaluate(
+    'Storage.prototype.setItem = () => { throw new Error("QuotaExceededError"); }; null',
+  );
+
+const BODY_FAT_PATH = '/calculators/body-fat';
+const RECIPE_PATH = `/recipes/${createSampleId('recipe', 0)}`;
+const BUTTER_PATH = `/products/${getBasicProductId('01001')}`;
+
+function pickReplacement(query: string, usdaNumber: string): Step[] {
+  return [
+    pressControl('Replacement'),
+    fillField('Search', query),
+    pressTestId(`food-${usdaNumber}`),
+  ];
+}
+
+export const SCENES: Scene[] = [
+  defineScene('hub-empty', 'empty', '/'),
+  defineScene('hub', 'sample', '/'),
+  defineScene('body-fat-empty', 'empty', BODY_FAT_PATH),
+  defineScene(
+    'body-fat',
+    'sample',
+    BODY_FAT_PATH,
+    fillField('Waist', '74'),
+    scrollToText('Tape measurements'),
+  ),
+  defineScene('body-fat-scales', 'sample', BODY_FAT_PATH, scrollToText('Fitness ranges')),
+  defineScene(
+    'body-fat-notes',
+    'sample',
+    BODY_FAT_PATH,
+    fillField('Age', '65'),
+    fillField('Waist', '96'),
+    scrollToText('Health ranges'),
+  ),
+  defineScene(
+    'body-fat-failed',
+    'imperial',
+    BODY_FAT_PATH,
+    pressControl('Male', 'radio'),
+    fillField('Waist', '12'),
+  ),
+  defineScene(
+    'body-fat-save',
+    'sample',
+    BODY_FAT_PATH,
+    fillField('Waist', '73'),
+    pressControl('Save to journal'),
+  ),
+  defineScene('bmi-empty', 'empty', '/calculators/bmi'),
+  defineScene('bmi', 'sample', '/calculators/bmi'),
+  defineScene(
+    'bmi-failed',
+    'sample',
+    '/calculators/bmi',
+    fillField('Weight', '72abc'),
+    fillField('Height', '168'),
+  ),
+  defineScene('calories-empty', 'empty', '/calculators/calories'),
+  defineScene('calories', 'sample', '/calculators/calories'),
+  defineScene(
+    'calories-no-deficit',
+    'sample',
+    '/calculators/calories',
+    fillField('Weight', '47'),
+    scrollToText('Goal'),
+  ),
+  defineScene('whr-empty', 'empty', '/calculators/whr', fillField('Waist', '')),
+  defineScene('whr', 'sample', '/calculators/whr', scrollToText('Where you are')),
+
+  defineScene('products-empty', 'empty', '/products'),
+  defineScene('products', 'sample', '/products'),
+  defineScene('products-online', 'sample', '/products', fillField('Search', 'oat')),
+  defineScene(
+    'products-failed',
+    'sample',
+    '/products',
+    failOnlineRequests,
+    fillField('Search', 'oat'),
+  ),
+  defineScene('products-no-matches', 'sample', '/products', fillField('Search', 'zzyzx')),
+  defineScene(
+    'products-basic',
+    'sample',
+    '/products',
+    pressControl('Basic foods', 'radio'),
+    fillField('Search', 'rice'),
+  ),
+  defineScene('product-empty', 'empty', '/products/new'),
+  defineScene('product', 'sample', BUTTER_PATH, scrollToText('Nutrition')),
+  defineScene(
+    'product-failed',
+    'empty',
+    '/products/new',
+    pressControl('Per serving', 'radio'),
+    fillField('Serving size', '14'),
+    fillField('Energy', '130'),
+    pressControl('Save'),
+    scrollToText('Nutrition'),
+  ),
+  defineScene(
+    'product-incomplete',
+    'empty',
+    '/products/scan',
+    fillField('Barcode', '2000000000039'),
+    pressControl('Look up'),
+  ),
+  defineScene('product-delete', 'sample', BUTTER_PATH, pressControl('Delete')),
+  defineScene('scan', 'empty', '/products/scan'),
+  defineScene(
+    'scan-failed',
+    'empty',
+    '/products/scan',
+    fillField('Barcode', '2000000000992'),
+    pressControl('Look up'),
+  ),
+
+  defineScene('substitute-empty', 'empty', '/substitute'),
+  defineScene('substitute-picker', 'sample', '/substitute', pressControl('Original')),
+  defineScene(
+    'substitute-suggestions',
+    'empty',
+    '/substitute?usda=20045',
+    scrollToText('Suggested swaps'),
+  ),
+  defineScene(
+    'substitute',
+    'empty',
+    '/substitute?usda=20045',
+    ...pickReplacement('quinoa', '20137'),
+  ),
+  defineScene(
+    'substitute-comparison',
+    'empty',
+    '/substitute?usda=20045',
+    ...pickReplacement('quinoa', '20137'),
+    scrollToText('What changes'),
+  ),
+  defineScene(
+    'substitute-failed',
+    'empty',
+    '/substitute?usda=01001',
+    ...pickReplacement('olive oil', '04053'),
+    pressControl('Protein', 'radio'),
+  ),
+  defineScene(
+    'substitute-past-limit',
+    'empty',
+    '/substitute?usda=01001',
+    ...pickReplacement('greek yogurt', '01256'),
+    pressControl('Fat', 'radio'),
+  ),
+
+  defineScene('recipes-empty', 'empty', '/recipes'),
+  defineScene('recipes', 'sample', '/recipes'),
+  defineScene('recipe-empty', 'empty', '/recipes/new'),
+  defineScene('recipe', 'sample', RECIPE_PATH),
+  defineScene(
+    'recipe-serving',
+    'sample',
+    RECIPE_PATH,
+    fillField('Cooked weight', '1600'),
+    scrollToText('One serving'),
+  ),
+  defineScene(
+    'recipe-failed',
+    'sample',
+    RECIPE_PATH,
+    fillField('Amount', '1,250'),
+    pressControl('Save'),
+  ),
+  defineScene('recipe-outdated', 'edited', RECIPE_PATH, scrollToText('Ingredients')),
+  defineScene('recipe-refresh', 'edited', RECIPE_PATH, pressControl('Refresh values')),
+  defineScene(
+    'recipe-scale',
+    'sample',
+    RECIPE_PATH,
+    pressControl('Scale'),
+    fillField('Servings', '50'),
+  ),
+  defineScene(
+    'recipe-swap',
+    'sample',
+    RECIPE_PATH,
+    pressControl('Swap Butter'),
+    ...pickReplacement('olive oil', '04053'),
+  ),
+  defineScene('recipe-long', 'large', `/recipes/${LONG_RECIPE_ID}`, scrollToText('Ingredients')),
+
+  defineScene('journal-empty', 'empty', '/journal'),
+  defineScene(
+    'journal-one-entry',
+    'empty',
+    '/journal',
+    pressControl('New entry'),
+    fillField('Weight', '80'),
+    pressControl('Save'),
+  ),
+  defineScene('journal', 'sample', '/journal'),
+  defineScene('journal-ten-years', 'large', '/journal', pressControl('All', 'radio')),
+  defineScene('journal-waist', 'imperial', '/journal', pressControl('Waist', 'radio')),
+  defineScene('entry-empty', 'empty', '/journal/new', pressControl('Save')),
+  defineScene(
+    'entry',
+    'sample',
+    `/journal/${createSampleId('entry', 1)}`,
+    fillField('Thigh', '56'),
+  ),
+  defineScene(
+    'entry-merge',
+    'sample',
+    '/journal/new',
+    fillField('Weight', '66'),
+    fillField('Note', 'Evening'),
+    pressControl('Save'),
+  ),
+  defineScene('compare-empty', 'empty', '/journal/compare'),
+  defineScene('compare', 'sample', '/journal/compare', pressControl('First and latest')),
+  defineScene('compare-picker', 'sample', '/journal/compare', pressControl('To')),
+  defineScene('import-empty', 'empty', '/journal/import'),
+  defineScene(
+    'import-question',
+    'empty',
+    '/journal/import',
+    chooseCsvFile('Date,Weight\n02/03/2026,170'),
+  ),
+  defineScene(
+    'import',
+    'empty',
+    '/journal/import',
+    chooseCsvFile('Date,Weight (kg)\n2026-03-02,77\n2026-03-09,76.4\nsoon,76'),
+  ),
+  defineScene('import-failed', 'empty', '/journal/import', chooseCsvFile('Nothing here')),
+
+  defineScene('profile-empty', 'empty', '/profile'),
+  defineScene('profile', 'imperial', '/profile'),
+  defineScene('profile-data', 'sample', '/profile', scrollToText('Your data')),
+  defineScene('profile-failed', 'sample', '/profile', failStorageWrites, pressControl('Save')),
+  defineScene('about', 'empty', '/about'),
+  defineScene('not-found', 'empty', '/nowhere'),
+  defineScene('storage-damaged', 'damaged', '/'),
+  defineScene('storage-newer', 'newer', '/'),
+];

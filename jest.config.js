@@ -17,6 +17,7 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setupNativeModules.ts',
       '<rootDir>/test/support/setupScreens.ts',
@@ -34,6 +35,7 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
       setupFilesAfterEnv: [
         '<rootDir>/test/support/setupNativeModules.ts',
         '<rootDir>/test/support/setupUnit.ts',

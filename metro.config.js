@@ -4,4 +4,9 @@ const config = getDefaultConfig(__dirname);
 // The web build serves the barcode decoder as its own asset.
 config.resolver.assetExts.push('wasm');
 
+// Evaluates each module on first use instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import { ToastProvider } from '@/components/common/ToastProvider';
 import { FailureScreen } from '@/components/layout/FailureScreen';
+import { useResourcePreload } from '@/components/layout/useResourcePreload';
 import { strings } from '@/constants/i18n';
 import { colors } from '@/constants/theme';
 import { useAppStartup } from '@/hooks/useAppStartup';
@@ -19,6 +20,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
   const hasStarted = useAppStartup();
+  useResourcePreload(hasStarted);
   const loadStatus = useAppStore((state) => state.loadStatus);
   const loadData = useAppStore((state) => state.loadData);
 

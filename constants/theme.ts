@@ -86,6 +86,7 @@ export const sizes = {
   row: 64,
   resultCard: 96,
   hubCard: 108,
+  chartHeight: 176,
   washHeight: 440,
   compactScreenWidth: 360,
   dialogMaxWidth: 420,

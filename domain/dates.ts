@@ -1,5 +1,4 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
-import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -21,7 +20,8 @@ export function toLocalDate(date: IsoDate): Date {
 }
 
 export function isIsoDate(text: string): boolean {
-  return ISO_DATE_PATTERN.test(text) && isValid(parseISO(text));
+  // An impossible day either fails to parse or rolls over into the next month.
+  return ISO_DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function getToday(): IsoDate {

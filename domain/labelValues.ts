@@ -2,7 +2,6 @@ import { LIMITS, MAX_MACRO_SUM_PER_100G } from './limits';
 import { parseNumber, type NumberRule } from './numberParsing';
 import { NUMBER_RULES } from './numberRules';
 import {
-  calculateMacroKcal,
   getNutrientRange,
   isOptionalNutrient,
   MACROS,
@@ -96,24 +95,4 @@ export function parseLabel(input: LabelInput): LabelResult {
     sugar100: getValue('sugar'),
   };
   return { values, excessMacroSum, nutrients };
-}
-
-// Kilojoules mistaken for kcal are off by a factor of 4.2. Fibre and polyols stay under 3.
-const ENERGY_MISMATCH_FACTOR = 3;
-const MIN_ENERGY_MISMATCH_KCAL = 40;
-
-/** Alcohol also causes a mismatch, so this asks for a review and never blocks a save. */
-export function hasEnergyMismatch({
-  kcal100,
-  protein100,
-  carbs100,
-  fat100,
-}: NutrientsPer100g): boolean {
-  const macroKcal = calculateMacroKcal({ protein: protein100, carbs: carbs100, fat: fat100 });
-  const largerKcal = Math.max(kcal100, macroKcal);
-  const smallerKcal = Math.min(kcal100, macroKcal);
-  return (
-    largerKcal - smallerKcal > MIN_ENERGY_MISMATCH_KCAL &&
-    largerKcal > smallerKcal * ENERGY_MISMATCH_FACTOR
-  );
 }

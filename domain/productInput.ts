@@ -1,10 +1,11 @@
 import { normalizeBarcode } from './barcode';
 import { getTimestamp } from './dates';
 import { createSnapshot, getBasicProductId, type FoodSnapshot, type Product } from './food';
-import { hasEnergyMismatch, parseLabel, type LabelInput } from './labelValues';
+import { parseLabel, type LabelInput } from './labelValues';
 import { NUTRIENTS, type Basis } from './nutrients';
 import { mapKeysToValues } from './objects';
 import type { OnlineProduct } from './onlineProduct';
+import { findValueWarning } from './valueWarnings';
 
 /** What the product form opens with: a stored product, or the known parts of a new one. */
 export type ProductTemplate = Partial<Product> &
@@ -66,5 +67,5 @@ export function listUnconfirmedValues(template: ProductTemplate, input: ProductI
 export function createProductWithoutReview(template: ProductTemplate): Product | null {
   if (template.missingValues?.length) return null;
   const product = createProduct(template, createProductInput(template));
-  return product && !hasEnergyMismatch(product) ? product : null;
+  return product && findValueWarning(product) === null ? product : null;
 }

@@ -30,8 +30,10 @@ export function createLazyResourceHook<Value>(loadValue: () => Promise<Value>) {
     return () => listeners.delete(listener);
   }
 
-  return function useLazyResource(): LazyResource<Value> {
+  function useLazyResource(): LazyResource<Value> {
     useEffect(startLoading, []);
     return useSyncExternalStore(subscribe, () => resource);
-  };
+  }
+
+  return Object.assign(useLazyResource, { preload: startLoading });
 }

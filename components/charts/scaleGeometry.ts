@@ -1,6 +1,4 @@
-import { scaleLinear } from 'd3-scale';
-
-import type { Bands } from '@/domain/bands';
+import { findBand, type Bands } from '@/domain/bands';
 import type { Range } from '@/domain/limits';
 
 /**
@@ -8,7 +6,10 @@ import type { Range } from '@/domain/limits';
  * Bands have equal widths, so that every label fits under its band.
  */
 export function getMarkerFraction(value: number, bands: Bands<string>, range: Range): number {
-  const edges = [range.min, ...bands.slice(1).map(({ from }) => from), range.max];
-  const fractions = edges.map((_, index) => index / bands.length);
-  return scaleLinear(edges, fractions).clamp(true)(value);
+  const clampedValue = Math.min(Math.max(value, range.min), range.max);
+  const band = findBand(clampedValue, bands);
+  const bandIndex = bands.indexOf(band);
+  const start = bandIndex === 0 ? range.min : band.from;
+  const end = bands[bandIndex + 1]?.from ?? range.max;
+  return (bandIndex + (clampedValue - start) / (end - start)) / bands.length;
 }

@@ -1,11 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
+import { sizes } from '@/constants/theme';
 import type { TrendPoint } from '@/domain/trend';
 
 export type TrendGeometry = ReturnType<typeof createTrendGeometry>;
 
-export const CHART_HEIGHT = 176;
+export const CHART_HEIGHT = sizes.chartHeight;
 export const CHART_MARGIN = { top: 10, right: 8, bottom: 26, left: 36 };
 
 const VALUE_TICK_COUNT = 3;

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Disclaimer } from '@/components/calculators/Disclaimer';
-import { TrendChart } from '@/components/charts/TrendChart';
+import { useTrendChartModule } from '@/components/charts/useTrendChartModule';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
@@ -9,6 +10,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { strings } from '@/constants/i18n';
 import { formatLongDate } from '@/constants/i18n/format';
 import { formatMetric } from '@/constants/i18n/formatMetric';
+import { sizes } from '@/constants/theme';
 import { fromEpochDay } from '@/domain/dates';
 import type { JournalMetric } from '@/domain/journalMetrics';
 import {
@@ -26,6 +28,7 @@ import { useAppStore } from '@/store/useAppStore';
 import { ChartReading } from './ChartReading';
 
 export function JournalChartCard() {
+  const chartModule = useTrendChartModule().value;
   const entries = useAppStore(selectEntriesNewestFirst);
   const context = useAppStore(selectMetricContext);
   const [chosenMetric, setChosenMetric] = useState<JournalMetric>('weightKg');
@@ -69,17 +72,21 @@ export function JournalChartCard() {
         weeklyChange={weeklyChange}
         unitSystem={unitSystem}
       />
-      <TrendChart
-        points={points}
-        selectedPoint={selectedPoint}
-        description={chart.description(
-          metricLabels[metric],
-          points.length,
-          describePoint(firstPoint),
-          describePoint(lastPoint),
+      <View style={styles.chart}>
+        {chartModule && (
+          <chartModule.TrendChart
+            points={points}
+            selectedPoint={selectedPoint}
+            description={chart.description(
+              metricLabels[metric],
+              points.length,
+              describePoint(firstPoint),
+              describePoint(lastPoint),
+            )}
+            onSelectDay={setSelectedDay}
+          />
         )}
-        onSelectDay={setSelectedDay}
-      />
+      </View>
       <SegmentedControl
         label={chart.range}
         options={CHART_RANGES}
@@ -91,3 +98,5 @@ export function JournalChartCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ chart: { height: sizes.chartHeight } });

@@ -20,7 +20,12 @@ export function ScreenFrame({ isModal = false, children }: ScreenFrameProps) {
   return (
     // Android is edge to edge and does not resize the window, so both platforms need padding.
     // The keyboard covers the bottom inset, which the offset subtracts.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
+    <KeyboardAvoidingView
+      testID="screen-frame"
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
       <LinearGradient colors={gradients.wash} locations={[0, 0.7, 1]} style={styles.wash} />
       <View
         role={isModal ? undefined : 'main'}

@@ -10,10 +10,11 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { strings } from '@/constants/i18n';
 import { getNumberError } from '@/constants/i18n/fieldMessages';
 import { getNutrientUnit } from '@/constants/i18n/format';
-import { hasEnergyMismatch, LABEL_BASES, type LabelResult } from '@/domain/labelValues';
+import { LABEL_BASES, type LabelResult } from '@/domain/labelValues';
 import { NUMBER_RULES } from '@/domain/numberRules';
 import { isOptionalNutrient, NUTRIENTS, type Nutrient } from '@/domain/nutrients';
 import type { ProductInput } from '@/domain/productInput';
+import { findValueWarning } from '@/domain/valueWarnings';
 
 import { formatNutrientLimit, getNutrientError } from './labelErrors';
 
@@ -38,8 +39,8 @@ export function LabelFields({ control, input, label, unconfirmedValues }: LabelF
   const nearLimitNutrients = NUTRIENTS.filter(
     (nutrient) => label.values[nutrient].status === 'nearLimit',
   );
-  const isEnergySuspect =
-    unconfirmedValues.length === 0 && label.nutrients && hasEnergyMismatch(label.nutrients);
+  const valueWarning =
+    unconfirmedValues.length === 0 && label.nutrients && findValueWarning(label.nutrients);
 
   return (
     <Card title={text.valuesTitle}>
@@ -91,7 +92,7 @@ export function LabelFields({ control, input, label, unconfirmedValues }: LabelF
           />
         </Notice>
       )}
-      {isEnergySuspect && <Notice tone="caution" message={text.energyMismatch} />}
+      {valueWarning && <Notice tone="caution" message={text.valueWarnings[valueWarning]} />}
     </Card>
   );
 }

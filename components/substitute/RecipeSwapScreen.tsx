@@ -60,7 +60,7 @@ export function RecipeSwapScreen({ recipeId, rowId }: RecipeSwapScreenProps) {
 
   const footer = !isViewportShort && (
     <BottomBar>
-      {swapError && <FieldError message={text.swapErrors[swapError]} />}
+      {swapError && <FieldError message={text.swapErrors[swapError]()} />}
       <Button
         label={text.apply}
         disabled={swap === null || swapError !== null || isApplied}

@@ -30,8 +30,8 @@ const amountSchema = v.fallback(
   v.nullable(
     v.pipe(
       v.union([v.number(), v.pipe(v.string(), v.trim(), v.decimal(), v.transform(Number))]),
-      v.finite(),
       v.transform((amount) => roundTo(amount, 2)),
+      v.finite(),
     ),
   ),
   null,

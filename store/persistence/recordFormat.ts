@@ -27,11 +27,15 @@ const RECORD_SCHEMAS: Record<keyof StoredData, v.GenericSchema<unknown, object>>
   drafts: recipeDraftSchema,
 };
 
-const envelopeSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.number(), data: v.optional(v.unknown()) }),
-);
+type Envelope = { version?: unknown; data?: unknown };
+
+function parseEnvelope(rawValue: string): Envelope {
+  try {
+    return JSON.parse(rawValue) ?? {};
+  } catch {
+    return {};
+  }
+}
 
 export function serializeRecord(record: object): string {
   return JSON.stringify({ version: STORE_FORMAT_VERSION, data: record });
@@ -41,11 +45,11 @@ export function deserializeRecord(
   address: RecordAddress,
   rawValue: string,
 ): object | 'unreadable' | 'newerVersion' {
-  const envelope = v.safeParse(envelopeSchema, rawValue);
-  if (!envelope.success) return 'unreadable';
-  if (envelope.output.version > STORE_FORMAT_VERSION) return 'newerVersion';
+  const { version, data } = parseEnvelope(rawValue);
+  if (typeof version !== 'number') return 'unreadable';
+  if (version > STORE_FORMAT_VERSION) return 'newerVersion';
 
-  const record = v.safeParse(RECORD_SCHEMAS[address.name], envelope.output.data);
+  const record = v.safeParse(RECORD_SCHEMAS[address.name], data);
   if (!record.success) return 'unreadable';
   return 'id' in record.output && record.output.id !== address.id ? 'unreadable' : record.output;
 }

@@ -94,3 +94,35 @@ export async function expectNoAxeViolations(page) {
 }
 
 export { expect };
+
+/** Opens the food picker with `buttonLabel` and picks the food whose name starts with `name`. */
+export async function pickFood(page, buttonLabel, name) {
+  await getButton(page, buttonLabel).click();
+  const picker = page.getByRole('dialog');
+  await getField(picker, 'Search').fill(name);
+  await getButton(picker, name).first().click();
+}
+
+export async function pressDialogButton(page, label) {
+  await getButton(page.getByRole('dialog'), label).click();
+}
+
+export async function swipeLeft(row) {
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  const { mouse } = row.page();
+  await mouse.down();
+  await mouse.move(x + width / 2 - 140, y + height / 2, { steps: 12 });
+  await mouse.up();
+}
+
+/** The records of one collection, read from the browser's storage. */
+export function readStoredRecords(page, collectionName) {
+  return page.evaluate(
+    (prefix) =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith(prefix))
+        .map(([, value]) => JSON.parse(value).data),
+    `tapespoon/${collectionName}`,
+  );
+}

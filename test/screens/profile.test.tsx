@@ -1,19 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { useAppStore } from '@/store/useAppStore';
 
 import { buildProfile } from '../support/builders';
-import { advanceTime, renderApp } from '../support/renderApp';
-
-async function saveProfile() {
-  fireEvent.press(screen.getByRole('button', { name: 'Save profile' }));
-  await advanceTime();
-}
+import { fillFields, pressControl, renderApp } from '../support/renderApp';
 
 test('a profile with only a height saves without an assumed sex or birth date', async () => {
   await renderApp('/profile');
-  fireEvent.changeText(screen.getByLabelText('Height, cm'), '170');
-  await saveProfile();
+  await fillFields({ Height: '170' });
+  await pressControl('Save profile');
 
   expect(useAppStore.getState().profile).toMatchObject({
     heightCm: 170,
@@ -24,8 +19,8 @@ test('a profile with only a height saves without an assumed sex or birth date', 
 
 test('an invalid height blocks the save and names the range', async () => {
   await renderApp('/profile');
-  fireEvent.changeText(screen.getByLabelText('Height, cm'), '17');
-  await saveProfile();
+  await fillFields({ Height: '17' });
+  await pressControl('Save profile');
 
   expect(screen.getByText('Enter a number from 100 to 250 cm')).toBeOnTheScreen();
   expect(useAppStore.getState().profile).toBeNull();
@@ -33,8 +28,8 @@ test('an invalid height blocks the save and names the range', async () => {
 
 test('switching to imperial units does not change the stored height', async () => {
   await renderApp('/profile', { profile: buildProfile({ heightCm: 170 }) });
-  fireEvent.press(screen.getByRole('radio', { name: 'Imperial' }));
-  await saveProfile();
+  await pressControl('Imperial', 'radio');
+  await pressControl('Save profile');
 
   expect(useAppStore.getState().profile).toMatchObject({ heightCm: 170, unitSystem: 'imperial' });
 });

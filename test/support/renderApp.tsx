@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { createStorageItems } from '@/dev/storageItems';
 import { OnlineLookupContext } from '@/hooks/useOnlineLookup';
@@ -26,4 +26,26 @@ export async function renderApp(url, records = {}, foodSource = createStubFoodSo
   const app = renderRouter('./app', { initialUrl: url, wrapper });
   await advanceTime();
   return app;
+}
+
+function createPrefixPattern(text) {
+  return new RegExp(`^${text}`);
+}
+
+export function getField(label) {
+  return screen
+    .getAllByLabelText(createPrefixPattern(label))
+    .find(({ type }) => type === 'TextInput');
+}
+
+export async function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel))
+    fireEvent.changeText(getField(label), text);
+  await advanceTime();
+}
+
+/** Presses the last match, which is the topmost one when a dialog is open. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name: createPrefixPattern(name) }).at(-1));
+  await advanceTime();
 }

@@ -1,5 +1,6 @@
 import type { LabelInput } from '@/domain/labelValues';
 import type { Basis } from '@/domain/nutrients';
+import type { ValueWarning } from '@/domain/valueWarnings';
 
 import { formatCount, formatGrouped, formatList } from '../format';
 import { nutrients } from './nutrients';
@@ -83,8 +84,11 @@ export const products = {
     acceptLimits: (limits: string[]) => `Use ${formatList([...new Set(limits)])}`,
     macroSum: (sum: number, limit: number) =>
       `Protein, carbohydrate and fat add up to ${sum} g per 100 g. Together they cannot pass ${limit} g.`,
-    energyMismatch:
-      'The energy does not fit the protein, carbohydrate and fat. Unless this holds alcohol, check that it is in kcal, not kJ.',
+    valueWarnings: {
+      energyMismatch:
+        'The energy does not fit the protein, carbohydrate and fat. Unless this holds alcohol, check that it is in kcal, not kJ.',
+      sugarAboveCarbs: 'Sugar is part of carbohydrate, so it should not be the larger of the two.',
+    } satisfies Record<ValueWarning, string>,
     incomplete: (bases: Basis[]) =>
       `This product lists no ${listValueNames(bases)} per 100 g. Check the label, and correct each 0 below.`,
     confirmTitle: 'Confirm the missing values',

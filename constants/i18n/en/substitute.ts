@@ -79,8 +79,10 @@ export const substitute = {
   apply: 'Apply to recipe',
   applied: 'Swap applied',
   swapErrors: {
-    replacementOutOfRange: `A recipe amount must be from ${validation.range(LIMITS.grams, 'g')}.`,
-    remainderTooSmall: `That would leave under ${formatGrams(LIMITS.grams.min)}. Swap all of it, or a little less.`,
-    tooManyRows: recipes.ingredientLimit,
-  } satisfies Record<SwapError, string>,
+    replacementOutOfRange: () =>
+      `A recipe amount must be from ${validation.range(LIMITS.grams, 'g')}.`,
+    remainderTooSmall: () =>
+      `That would leave under ${formatGrams(LIMITS.grams.min)}. Swap all of it, or a little less.`,
+    tooManyRows: () => recipes.ingredientLimit,
+  } satisfies Record<SwapError, () => string>,
 };

@@ -1,6 +1,8 @@
-import { router, useNavigation, type Href } from 'expo-router';
+import { router, useIsFocused, useNavigation, type Href } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { interceptBrowserBack } from '@/services/browserBack';
 
 import { useGoBack } from './useGoBack';
 
@@ -11,12 +13,20 @@ type Exit = { navigate: () => void; isApproved: boolean };
 /** Asks before the back arrow, a back gesture or Android's back button discards unsaved work. */
 export function useExitGuard(hasUnsavedChanges: boolean, parentHref: Href) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const goBack = useGoBack(parentHref);
   const [exit, setExit] = useState<Exit | null>(null);
 
   usePreventRemove(hasUnsavedChanges && !exit?.isApproved, ({ data }) => {
     setExit({ navigate: () => navigation.dispatch(data.action), isApproved: false });
   });
+
+  const requestExit = () => setExit({ navigate: goBack, isApproved: !hasUnsavedChanges });
+  const handleBrowserBack = useEffectEvent(requestExit);
+  useEffect(
+    () => (hasUnsavedChanges && isFocused ? interceptBrowserBack(handleBrowserBack) : undefined),
+    [hasUnsavedChanges, isFocused],
+  );
 
   // Navigates only after the render that disables usePreventRemove.
   useEffect(() => {
@@ -26,7 +36,7 @@ export function useExitGuard(hasUnsavedChanges: boolean, parentHref: Href) {
   return {
     isAsking: exit?.isApproved === false,
     hasExited: exit?.isApproved === true,
-    requestExit: () => setExit({ navigate: goBack, isApproved: !hasUnsavedChanges }),
+    requestExit,
     /** For use after a save or a deletion. */
     exitWithoutAsking: () => setExit({ navigate: goBack, isApproved: true }),
     replaceWithoutAsking: (href: Href) =>

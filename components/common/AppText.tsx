@@ -27,13 +27,24 @@ export function AppText({
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       maxFontSizeMultiplier={maxFontScale}
-      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
+      style={[
+        styles.base,
+        styles[variant],
+        colorStyles[color],
+        isCentered && styles.centered,
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...textStyles, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...textStyles,
+  // Lets a long word wrap inside a row on the web, as it does on a phone.
+  base: { minWidth: 0 },
+  centered: { textAlign: 'center' },
+});
 
 const colorStyles = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

@@ -66,7 +66,8 @@ test("the browser's back button asks before discarding an entry", async ({ page 
   await openApp(page, '/journal');
   await getButton(page, 'New entry').click();
   await fillFields(page, { Weight: '80' });
-  await page.goBack();
+  // The navigation is cancelled, so page.goBack() never resolves.
+page.goBack().catch(() => {});
   await pressDialogButton(page, 'Keep editing');
   await expect(getField(page, 'Weight')).toHaveValue('80');
 });

@@ -1,4 +1,4 @@
-const { name, slug, version, scheme, userInterfaceStyle, backgroundColor } =
+const { name, slug, version, scheme, userInterfaceStyle, backgroundColor, experiments } =
   require('../app.json').expo;
 
 module.exports = {
@@ -8,5 +8,6 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   backgroundColor,
+  experiments,
   web: { output: 'single' },
 };

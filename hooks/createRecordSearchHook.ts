@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { createFoodIndex, type SearchDocument } from '@/services/foodSearch/foodIndex';
 import type { RecordsById } from '@/store/storedData';
@@ -8,18 +8,18 @@ export function createRecordSearchHook<RecordType extends SearchDocument>() {
   const index = createFoodIndex();
 
   return function useRecordSearch(records: RecordsById<RecordType>, query: string) {
-    const [indexedRecords, setIndexedRecords] = useState<RecordsById<RecordType> | null>(null);
+    // The index is mutable, so each finished sync wraps it in a new object to repeat the search.
+    const [sync, setSync] = useState({ index, records: {} });
 
     useEffect(() => {
-      void index.syncDocuments(Object.values(records)).then(() => setIndexedRecords(records));
+      void index
+        .syncDocuments(Object.values(records))
+        .then(() => setSync({ index: { ...index }, records }));
     }, [records]);
 
-    return useMemo(
-      () => ({
-        matches: index.searchIds(query).flatMap((id) => records[id] ?? []),
-        isIndexed: indexedRecords === records,
-      }),
-      [records, indexedRecords, query],
-    );
+    return {
+      matches: sync.index.searchIds(query).flatMap((id) => records[id] ?? []),
+      isIndexed: sync.records === records,
+    };
   };
 }

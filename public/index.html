@@ -25,6 +25,10 @@
       textarea {
         field-sizing: content;
       }
+      /* A flex column lays out every row again when one changes. */
+      ul[role='list'] {
+        display: block;
+      }
       ::selection {
         background: #6d3de6;
       }

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { ActionRow } from '@/components/common/ActionRow';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { DataSection } from '@/components/data/DataSection';
+import { Deferred } from '@/components/common/Deferred';
+import { ResourceStatus } from '@/components/common/ResourceStatus';
+import { useDataModule } from '@/components/data/useDataModule';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabHeading } from '@/components/layout/TabHeading';
@@ -13,6 +15,7 @@ import { useProfileForm } from '@/hooks/useProfileForm';
 import { useScrollReset } from '@/hooks/useScrollReset';
 
 export default function ProfileRoute() {
+  const dataModule = useDataModule();
   const { scrollRef, scrollToTop } = useScrollReset();
   const { form, isDirty, submitProfile } = useProfileForm(scrollToTop);
 
@@ -21,7 +24,8 @@ export default function ProfileRoute() {
       <ScrollContent ref={scrollRef}>
         <TabHeading title={strings.profile.title} subtitle={strings.profile.subtitle} />
         <ProfileFields form={form} />
-        <DataSection />
+        <ResourceStatus resource={dataModule} />
+        <Deferred>{dataModule.value && <dataModule.value.DataSection />}</Deferred>
         <ActionRow
           isStandalone
           icon="information-circle-outline"

@@ -1,6 +1,7 @@
 import { BmiDetails } from '@/components/calculators/BmiDetails';
 import { BmiSummary } from '@/components/calculators/BmiSummary';
 import { CalculatorScreen } from '@/components/calculators/CalculatorScreen';
+import { DeferredDetails } from '@/components/calculators/DeferredDetails';
 import { PrefilledMeasurementField } from '@/components/calculators/PrefilledMeasurementField';
 import { SaveToJournalBar } from '@/components/calculators/SaveToJournalBar';
 import { Card } from '@/components/common/Card';
@@ -17,7 +18,7 @@ export default function BmiRoute() {
         <PrefilledMeasurementField name="weightKg" />
         <PrefilledMeasurementField name="heightCm" />
       </Card>
-      <BmiDetails />
+      <DeferredDetails component={BmiDetails} />
     </CalculatorScreen>
   );
 }

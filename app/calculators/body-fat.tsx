@@ -3,6 +3,7 @@ import { BodyFatDetails } from '@/components/calculators/BodyFatDetails';
 import { BodyFatSaveBar } from '@/components/calculators/BodyFatSaveBar';
 import { BodyFatSummary } from '@/components/calculators/BodyFatSummary';
 import { CalculatorScreen } from '@/components/calculators/CalculatorScreen';
+import { DeferredDetails } from '@/components/calculators/DeferredDetails';
 import { PrefilledChoiceField } from '@/components/calculators/PrefilledChoiceField';
 import { PrefilledMeasurementField } from '@/components/calculators/PrefilledMeasurementField';
 import { PrefilledTapeCard } from '@/components/calculators/PrefilledTapeCard';
@@ -29,7 +30,7 @@ export default function BodyFatRoute() {
           <PrefilledMeasurementField name="weightKg" isOptional />
         </FieldPair>
       </Card>
-      <BodyFatDetails />
+      <DeferredDetails component={BodyFatDetails} />
     </CalculatorScreen>
   );
 }

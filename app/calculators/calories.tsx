@@ -2,6 +2,7 @@ import { AgeField } from '@/components/calculators/AgeField';
 import { CalculatorScreen } from '@/components/calculators/CalculatorScreen';
 import { CalorieOutlook } from '@/components/calculators/CalorieOutlook';
 import { CalorieSummary } from '@/components/calculators/CalorieSummary';
+import { DeferredDetails } from '@/components/calculators/DeferredDetails';
 import { PrefilledChoiceField } from '@/components/calculators/PrefilledChoiceField';
 import { PrefilledMeasurementField } from '@/components/calculators/PrefilledMeasurementField';
 import { Card } from '@/components/common/Card';
@@ -23,7 +24,7 @@ export default function CaloriesRoute() {
       </Card>
       <Card>
         <PrefilledChoiceField name="goal" />
-        <CalorieOutlook />
+        <DeferredDetails component={CalorieOutlook} />
       </Card>
       <Card>
         <PrefilledChoiceField name="activity" />

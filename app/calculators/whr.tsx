@@ -1,4 +1,5 @@
 import { CalculatorScreen } from '@/components/calculators/CalculatorScreen';
+import { DeferredDetails } from '@/components/calculators/DeferredDetails';
 import { PrefilledChoiceField } from '@/components/calculators/PrefilledChoiceField';
 import { PrefilledTapeCard } from '@/components/calculators/PrefilledTapeCard';
 import { SaveToJournalBar } from '@/components/calculators/SaveToJournalBar';
@@ -19,7 +20,7 @@ export default function WhrRoute() {
         <PrefilledChoiceField name="sex" />
       </Card>
       <PrefilledTapeCard getSiteKeys={() => WHR_SITES} />
-      <WhrDetails />
+      <DeferredDetails component={WhrDetails} />
     </CalculatorScreen>
   );
 }

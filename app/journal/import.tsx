@@ -1,19 +1,14 @@
-import { ImportStart } from '@/components/data/ImportStart';
-import { ImportSteps } from '@/components/data/ImportSteps';
+import { ResourceStatus } from '@/components/common/ResourceStatus';
+import { useDataModule } from '@/components/data/useDataModule';
 import { InnerScreen } from '@/components/layout/InnerScreen';
 import { strings } from '@/constants/i18n';
-import { TABS } from '@/constants/tabs';
-import { useCsvFile } from '@/hooks/data/useCsvFile';
 
 export default function ImportRoute() {
-  const { file, errorMessage, chooseFile } = useCsvFile();
+  const dataModule = useDataModule();
   return (
-    <InnerScreen title={strings.data.import.title} parentHref={TABS.journal.href}>
-      {file ? (
-        <ImportSteps key={file.id} file={file} onChooseFile={chooseFile} />
-      ) : (
-        <ImportStart errorMessage={errorMessage} onChooseFile={chooseFile} />
-      )}
+    <InnerScreen title={strings.data.import.title} parentHref="/journal">
+      <ResourceStatus resource={dataModule} />
+      {dataModule.value && <dataModule.value.ImportFlow />}
     </InnerScreen>
   );
 }

@@ -7,14 +7,15 @@ import { QuantityTile } from '@/components/common/QuantityTile';
 import { strings } from '@/constants/i18n';
 import { estimateBmi, getNormalWeightRange } from '@/domain/bmi';
 import { UNITS } from '@/domain/units';
-import { useCalculatorValues } from '@/hooks/useCalculatorForm';
 import { selectUnitSystem } from '@/store/selectors';
 import { useAppStore } from '@/store/useAppStore';
 
+import type { DetailsProps } from './DeferredDetails';
+
 const SCALE_RANGE = { min: 12, max: 40 };
 
-export function BmiDetails() {
-  const estimate = estimateBmi(useCalculatorValues());
+export function BmiDetails({ values }: DetailsProps) {
+  const estimate = estimateBmi(values);
   const unit = UNITS[useAppStore(selectUnitSystem)].mass;
   const text = strings.calculators.bmi;
   if (estimate === null) return null;

@@ -12,14 +12,13 @@ import {
   SEX_BANDS,
 } from '@/domain/bodyFatCategories';
 import { ADULT_AGE_YEARS } from '@/domain/profile';
-import { useCalculatorValues } from '@/hooks/useCalculatorForm';
 
 import { BodyCompositionCard } from './BodyCompositionCard';
+import type { DetailsProps } from './DeferredDetails';
 
 const SCALE_MAX_PERCENT = { male: 40, female: 50 };
 
-export function BodyFatDetails() {
-  const values = useCalculatorValues();
+export function BodyFatDetails({ values }: DetailsProps) {
   const result = estimateBodyFat(values);
   if (result.status !== 'valid') return null;
 

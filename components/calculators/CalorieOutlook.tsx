@@ -6,13 +6,14 @@ import { strings } from '@/constants/i18n';
 import { formatSigned } from '@/constants/i18n/format';
 import { estimateCalories } from '@/domain/calories';
 import { convertFromMetric, UNITS } from '@/domain/units';
-import { useCalculatorValues } from '@/hooks/useCalculatorForm';
 import { selectUnitSystem } from '@/store/selectors';
 import { useAppStore } from '@/store/useAppStore';
 
+import type { DetailsProps } from './DeferredDetails';
+
 /** What the chosen goal leads to, or why the target departs from it. */
-export function CalorieOutlook() {
-  const estimate = estimateCalories(useCalculatorValues());
+export function CalorieOutlook({ values }: DetailsProps) {
+  const estimate = estimateCalories(values);
   const massUnit = UNITS[useAppStore(selectUnitSystem)].mass;
   if (estimate === null) return null;
 

@@ -4,12 +4,12 @@ import { Card } from '@/components/common/Card';
 import { strings } from '@/constants/i18n';
 import { formatFixed } from '@/constants/i18n/format';
 import { estimateWhr, getWhrBands, WHR_LIMITS } from '@/domain/waistHipRatio';
-import { useCalculatorValues } from '@/hooks/useCalculatorForm';
+
+import type { DetailsProps } from './DeferredDetails';
 
 const SCALE_RANGE = { min: 0.6, max: 1.15 };
 
-export function WhrDetails() {
-  const values = useCalculatorValues();
+export function WhrDetails({ values }: DetailsProps) {
   const estimate = estimateWhr(values);
   const { sex } = values;
   if (sex === null || !estimate?.category) return null;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { strings } from '@/constants/i18n';
 import type { JournalEntry } from '@/domain/journalEntry';
+import { matchColumns } from '@/domain/journalCsv/columnNames';
 import type { CsvFile } from '@/hooks/data/useCsvFile';
 import { useRecordImport } from '@/hooks/data/useRecordImport';
 import { playLightHaptic } from '@/services/haptics';
@@ -16,9 +17,7 @@ type ImportStepsProps = { file: CsvFile; onChooseFile: () => void };
 /** Takes one file through the steps: columns, review, saving and result. */
 export function ImportSteps({ file, onChooseFile }: ImportStepsProps) {
   const { columns } = file.table;
-  const [{ roles, isSettled }, setColumnMatch] = useState(() =>
-    file.importer.matchColumns(columns),
-  );
+  const [{ roles, isSettled }, setColumnMatch] = useState(() => matchColumns(columns));
   const [importedCount, setImportedCount] = useState<number | null>(null);
   const { savedFraction, saveRecords } = useRecordImport();
 

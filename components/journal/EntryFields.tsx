@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 
 import { TapeCard } from '@/components/calculators/TapeCard';
 import { Card } from '@/components/common/Card';
+import { Deferred } from '@/components/common/Deferred';
 import { FormTextField } from '@/components/common/FormTextField';
 import { MeasurementField } from '@/components/common/MeasurementField';
 import { strings } from '@/constants/i18n';
@@ -40,23 +41,25 @@ export function EntryFields({ control, storedEntry }: EntryFieldsProps) {
         <EntryDateField control={control} storedDate={storedEntry?.date} />
         <MeasurementField {...getFieldProps('weightKg')} autoFocus={!storedEntry} />
       </Card>
-      <TapeCard
-        sex={sex}
-        siteKeys={CIRCUMFERENCE_KEYS}
-        renderField={(key, siteProps) => (
-          <MeasurementField {...getFieldProps(key)} {...siteProps} />
-        )}
-      />
-      <Card>
-        <FormTextField
-          control={control}
-          name="note"
-          label={note}
-          placeholder={notePlaceholder}
-          multiline
-          getError={(text) => getLengthError(text, MAX_TEXT_LENGTH.note)}
+      <Deferred>
+        <TapeCard
+          sex={sex}
+          siteKeys={CIRCUMFERENCE_KEYS}
+          renderField={(key, siteProps) => (
+            <MeasurementField {...getFieldProps(key)} {...siteProps} />
+          )}
         />
-      </Card>
+        <Card>
+          <FormTextField
+            control={control}
+            name="note"
+            label={note}
+            placeholder={notePlaceholder}
+            multiline
+            getError={(text) => getLengthError(text, MAX_TEXT_LENGTH.note)}
+          />
+        </Card>
+      </Deferred>
     </>
   );
 }

@@ -13,6 +13,7 @@ import { PortionChips } from '@/components/products/PortionChips';
 import { strings } from '@/constants/i18n';
 import { getNumberError } from '@/constants/i18n/fieldMessages';
 import { formatNutrient } from '@/constants/i18n/format';
+import { space } from '@/constants/theme';
 import { removeRow, revertRows, setRowGrams } from '@/domain/draftEdits';
 import { NUMBER_RULES } from '@/domain/numberRules';
 import { calculateAmounts } from '@/domain/nutrients';
@@ -68,7 +69,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
   }
 
   return (
-    <Column testID="ingredient" gap="xs">
+    <Column role="listitem" gap="xs" style={styles.row}>
       <Row>
         <AppText variant="label" style={styles.name}>
           {snapshot.name}
@@ -125,4 +126,4 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
   );
 });
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({ row: { marginBottom: space.md }, name: { flex: 1 } });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { Deferred } from '@/components/common/Deferred';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
@@ -53,9 +54,11 @@ export function RecipeEditorScreen({ recipeId }: RecipeEditorScreenProps) {
       <ScrollContent>
         <RecipeBasicsCard editor={editor} />
         <IngredientsCard editor={editor} onAdd={() => setIsPickerOpen(true)} />
-        {draft.rows.length > 0 && summary.perServing && (
-          <ServingCard perServing={summary.perServing} />
-        )}
+        <Deferred>
+          {draft.rows.length > 0 && summary.perServing && (
+            <ServingCard perServing={summary.perServing} />
+          )}
+        </Deferred>
         <StepsCard editor={editor} />
         <CookedWeightCard editor={editor} summary={summary} />
         <SelectionCredits selections={draft.rows} />

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { Deferred } from '@/components/common/Deferred';
 import { ResultCard } from '@/components/common/ResultCard';
 import { InnerScreen } from '@/components/layout/InnerScreen';
 import { PinnedBar } from '@/components/layout/PinnedBar';
@@ -50,30 +51,32 @@ export function SubstituteScreen({ form, parentHref, footer, children }: Substit
       </PinnedBar>
       <ScrollContent ref={scrollRef}>
         <SwapFields form={form} onOpenPicker={setPickerSide} />
-        <SwapAdvice form={form} />
-        {children}
-        <SwapComparison form={form} />
-        {!original && !pickerSide && (
-          <SwapStarters onPick={(selection) => selectFood('original', selection)} />
-        )}
-        {original && !replacement && grams !== null && (
-          <SwapSuggestions
-            original={original}
-            grams={grams}
-            basis={basis}
-            onPick={(selection) => selectFood('replacement', selection)}
+        <Deferred>
+          <SwapAdvice form={form} />
+          {children}
+          <SwapComparison form={form} />
+          {!original && !pickerSide && (
+            <SwapStarters onPick={(selection) => selectFood('original', selection)} />
+          )}
+          {original && !replacement && grams !== null && (
+            <SwapSuggestions
+              original={original}
+              grams={grams}
+              basis={basis}
+              onPick={(selection) => selectFood('replacement', selection)}
+            />
+          )}
+          {original && replacement && (
+            <Button
+              label={strings.substitute.showSuggestions}
+              variant="text"
+              onPress={() => form.setReplacement(null)}
+            />
+          )}
+          <SelectionCredits
+            selections={[original, replacement].filter((selection) => selection !== null)}
           />
-        )}
-        {original && replacement && (
-          <Button
-            label={strings.substitute.showSuggestions}
-            variant="text"
-            onPress={() => form.setReplacement(null)}
-          />
-        )}
-        <SelectionCredits
-          selections={[original, replacement].filter((selection) => selection !== null)}
-        />
+        </Deferred>
       </ScrollContent>
       {footer}
       {pickerSide && (

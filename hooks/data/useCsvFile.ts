@@ -1,26 +1,23 @@
 import { useState } from 'react';
 
 import { strings } from '@/constants/i18n';
+import { readTable } from '@/domain/journalCsv/readTable';
 import type { CsvTable } from '@/domain/journalCsv/types';
 import { fileTransfer } from '@/services/files/fileTransfer';
 import { createId } from '@/services/ids';
 
 import { describeFileError, describeTableError } from './errorMessages';
-import { loadJournalCsv, type JournalCsvModule } from './loadJournalCsv';
 import { useExclusiveTask } from './useExclusiveTask';
 
 /** `id` is new each time a file is chosen. */
-export type CsvFile = { id: string; name: string; table: CsvTable; importer: JournalCsvModule };
+export type CsvFile = { id: string; name: string; table: CsvTable };
 
 type CsvFileState = { file?: CsvFile; errorMessage?: string };
 
-async function openCsvFile(name: string, text: string): Promise<CsvFileState> {
-  const importer = await loadJournalCsv().catch(() => null);
-  if (!importer) return { errorMessage: strings.data.import.loadFailed };
-
-  const { table, error } = importer.readTable(text);
+function openCsvFile(name: string, text: string): CsvFileState {
+  const { table, error } = readTable(text);
   if (error) return { errorMessage: describeTableError(error) };
-  return { file: { id: createId(), name, table, importer } };
+  return { file: { id: createId(), name, table } };
 }
 
 /** Cancelling the picker keeps the current state. */
@@ -30,7 +27,7 @@ export function useCsvFile() {
 
   async function pickFile() {
     const result = await fileTransfer.pickTextFile();
-    if (result.status === 'picked') setState(await openCsvFile(result.name, result.text));
+    if (result.status === 'picked') setState(openCsvFile(result.name, result.text));
     if (result.status === 'failed') {
       setState({ errorMessage: describeFileError(result.error, strings.data.import.notUtf8) });
     }

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { strings } from '@/constants/i18n';
 import { formatBackup, parseBackup, type Backup } from '@/domain/backup/backupFile';
 import { getTimestamp, getToday } from '@/domain/dates';
+import { formatJournalCsv } from '@/domain/journalCsv/formatJournalCsv';
 import { fileTransfer } from '@/services/files/fileTransfer';
 import { useAppStore } from '@/store/useAppStore';
 
 import { useWriteFeedback } from '../useToast';
 import { describeBackupError, describeFileError } from './errorMessages';
 import { getUserData } from './getUserData';
-import { loadJournalCsv } from './loadJournalCsv';
 import { useExclusiveTask } from './useExclusiveTask';
 
 export type DataOverlay =
@@ -26,7 +26,6 @@ async function shareBackup(): Promise<void> {
 }
 
 async function shareJournal(): Promise<void> {
-  const { formatJournalCsv } = await loadJournalCsv();
   const text = formatJournalCsv(Object.values(useAppStore.getState().entries));
   await fileTransfer.shareTextFile(data.export.fileName(getToday()), 'csv', text);
 }

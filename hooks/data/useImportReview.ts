@@ -2,7 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { MergePlan } from '@/domain/backup/mergeRecords';
 import { getToday } from '@/domain/dates';
-import type { ReadDaysResult } from '@/domain/journalCsv/readDays';
+import { planImport } from '@/domain/journalCsv/importPlan';
+import { readDays, type ReadDaysResult } from '@/domain/journalCsv/readDays';
 import type {
   ColumnRoles,
   ImportAnswers,
@@ -27,7 +28,7 @@ type ReadState = ReadDaysResult | { status: 'reading'; fraction: number };
 const INITIAL_READ_STATE: ReadState = { status: 'reading', fraction: 0 };
 
 /** Reads `file` again whenever an answer changes. Writes nothing. */
-export function useImportReview({ table, importer }: CsvFile, roles: ColumnRoles) {
+export function useImportReview({ table }: CsvFile, roles: ColumnRoles) {
   const entries = useAppStore((state) => state.entries);
   const [readState, setReadState] = useState<ReadState>(INITIAL_READ_STATE);
   const [questions, setQuestions] = useState<ImportQuestion[]>([]);
@@ -39,7 +40,7 @@ export function useImportReview({ table, importer }: CsvFile, roles: ColumnRoles
       if (!isStale) setReadState({ status: 'reading', fraction });
     }
     async function readFile() {
-      const result = await importer.readDays(table, {
+      const result = await readDays(table, {
         roles,
         answers,
         today: getToday(),
@@ -55,13 +56,13 @@ export function useImportReview({ table, importer }: CsvFile, roles: ColumnRoles
     return () => {
       isStale = true;
     };
-  }, [importer, table, roles, answers]);
+  }, [table, roles, answers]);
 
   const preview = useMemo((): ImportPreview | null => {
     if (readState.status !== 'complete') return null;
-    const plan = importer.planImport(Object.values(entries), readState.days, createId);
+    const plan = planImport(Object.values(entries), readState.days, createId);
     return { ...readState, plan };
-  }, [importer, entries, readState]);
+  }, [entries, readState]);
 
   function addAnswer(answer: ImportAnswers) {
     setReadState(INITIAL_READ_STATE);

@@ -92,7 +92,7 @@ test('a removed row returns to its position with Undo', async ({ page }) => {
   await openRecipe(page);
   await getButton(page, 'Remove House potato').click();
   await getButton(page, 'Undo').click();
-  await expect(page.getByTestId('ingredient')).toContainText(['House potato', 'House oil']);
+  await expect(page.getByRole('listitem')).toContainText(['House potato', 'House oil']);
 });
 
 test('a draft survives a kill and is offered by the list', async ({ page }) => {

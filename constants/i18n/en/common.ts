@@ -18,6 +18,7 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   loading: 'Loading',
+  loadFailed: 'Part of the app did not load. Check your connection, then try again.',
   optional: 'optional',
   chooseDate: 'Choose a date',
   changeFrom: (before: string) => `${before} → `,

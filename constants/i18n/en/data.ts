@@ -153,7 +153,6 @@ const journalImport = {
   unmatchedQuote: (lineNumber: number) =>
     `Line ${lineNumber} has a stray quotation mark. Remove it, then choose the file again.`,
   notUtf8: 'Its text can’t be read. Open it in a spreadsheet and save it as “CSV UTF-8”.',
-  loadFailed: 'Part of the app did not load. Check your connection, then try again.',
 };
 
 export const data = {

@@ -46,7 +46,6 @@ export const products = {
   basicMatches: (count: number) => `See ${formatCount(count, 'basic food')}`,
   basicMatchesHint: 'Built in, and always available',
   basicLoading: 'Opening basic foods',
-  basicFailed: 'Basic foods could not be opened.',
   onlineSearch: {
     action: 'Search online',
     hint: 'Branded foods, from Open Food Facts',

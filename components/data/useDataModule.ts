@@ -1,0 +1,3 @@
+import { createLazyResourceHook } from '@/hooks/createLazyResourceHook';
+
+export const useDataModule = createLazyResourceHook(() => import('./dataModule'));

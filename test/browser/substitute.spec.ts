@@ -20,8 +20,9 @@ test('a fresh install swaps rice for potatoes offline and saves nothing', async 
   page,
   context,
 }) => {
-  await openApp(page, '/');
-  await page.waitForLoadState('networkidle');
+  const catalogResponse = page.waitForResponse(/catalog-/);
+await openApp(page, '/');
+await (await catalogResponse).finished();
   await context.setOffline(true);
   await openTab(page, 'Products');
   await getButton(page, 'Substitute').click();

@@ -25,14 +25,14 @@ export function createLazyResourceHook<Value>(loadValue: () => Promise<Value>) {
     );
   }
 
-  function subscribe(listener: () => void) {
+  function subscribeToResource(listener: () => void) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
   function useLazyResource(): LazyResource<Value> {
     useEffect(startLoading, []);
-    return useSyncExternalStore(subscribe, () => resource);
+    return useSyncExternalStore(subscribeToResource, () => resource);
   }
 
   return Object.assign(useLazyResource, { preload: startLoading });

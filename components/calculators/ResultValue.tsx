@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Flex';
 import { Quantity } from '@/components/common/Quantity';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 type ResultValueProps = {
@@ -16,6 +17,7 @@ type ResultValueProps = {
 
 export function ResultValue({ label, value, unit, children }: ResultValueProps) {
   const { isCompact } = useLayoutMetrics();
+  useAnnouncement(`${label} ${value} ${unit ?? ''}`);
   return (
     <Row gap="xs">
       <Column>

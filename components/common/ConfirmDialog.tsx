@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
 import { strings } from '@/constants/i18n';
 import { colors, radii, sizes, space } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,6 +27,17 @@ type ConfirmDialogProps = {
   children?: ReactNode;
 };
 
+/** In points: on iOS, Paper splits the style over two layers, which breaks percentages. */
+function useDialogSize() {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  return {
+    width: Math.min(width - space.xl, sizes.dialogMaxWidth),
+    maxHeight: height - top - bottom - keyboardHeight - space.xl,
+  };
+}
+
 /** The one dialog. It is visible while it is mounted. */
 export function ConfirmDialog({
   title,
@@ -38,6 +52,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const overlays = usePaperOverlays().value;
+  const sizeStyle = useDialogSize();
   if (overlays === null) return null;
 
   // Modal adds the focus trap and the Android back button, and draws above another Modal.
@@ -49,9 +64,9 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoider>
         <Column isFlexible>
-          <overlays.PaperDialog visible onDismiss={onCancel} style={styles.dialog}>
+          <overlays.PaperDialog visible onDismiss={onCancel} style={[styles.dialog, sizeStyle]}>
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -78,18 +93,14 @@ export function ConfirmDialog({
             </Column>
           </overlays.PaperDialog>
         </Column>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   dialog: {
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: sizes.dialogMaxWidth,
-    maxHeight: '92%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: radii.xl,

@@ -1,11 +1,18 @@
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 
 type FieldErrorProps = { message: string };
 
 export function FieldError({ message }: FieldErrorProps) {
+  useAnnouncement(message);
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="dangerLight">
-      {message}
-    </AppText>
+    <View aria-live="polite">
+      <AppText role="alert" variant="caption" color="dangerLight">
+        {message}
+      </AppText>
+    </View>
   );
 }

@@ -55,6 +55,8 @@ export function InputWell({
         aria-invalid={hasError}
         autoComplete="off"
         keyboardAppearance="dark"
+        // iOS scrolls a multiline input above the keyboard only if the input does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textFaint}
         selectionColor={colors.accent}

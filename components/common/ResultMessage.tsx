@@ -1,4 +1,5 @@
 import type { Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { AppText } from './AppText';
@@ -11,6 +12,7 @@ type ResultMessageProps = { icon: IconName; tone?: Tone; title?: string; message
 /** The content of a ResultCard that has no number to show. */
 export function ResultMessage({ icon, tone, title, message }: ResultMessageProps) {
   const { isCompact } = useLayoutMetrics();
+  useAnnouncement(title);
   return (
     <Row>
       {!(isCompact && title && message) && <IconTile icon={icon} tone={tone} />}

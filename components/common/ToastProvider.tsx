@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { strings } from '@/constants/i18n';
 import { radii, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { ToastContext, type Toast, type ToastControls } from '@/hooks/useToast';
 
@@ -21,6 +22,8 @@ export function ToastProvider({ children }: ToastProviderProps) {
   const { columnStyle } = useLayoutMetrics();
   const [toast, setToast] = useState<(Toast & { id: number }) | null>(null);
   const [offsets, setOffsets] = useState<{ height: number }[]>([]);
+
+  useAnnouncement(toast?.message);
 
   const controls = useMemo<ToastControls>(
     () => ({

@@ -1,9 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients, sizes } from '@/constants/theme';
+
+import { KeyboardAvoider } from './KeyboardAvoider';
 
 type ScreenFrameProps = { isModal?: boolean; children: ReactNode };
 
@@ -18,11 +20,10 @@ export function ScreenFrame({ isModal = false, children }: ScreenFrameProps) {
   };
 
   return (
-    // Android is edge to edge and does not resize the window, so both platforms need padding.
     // The keyboard covers the bottom inset, which the offset subtracts.
-    <KeyboardAvoidingView
+    <KeyboardAvoider
       testID="screen-frame"
-      behavior="padding"
+
       keyboardVerticalOffset={-bottom}
       style={styles.screen}
     >
@@ -34,12 +35,12 @@ export function ScreenFrame({ isModal = false, children }: ScreenFrameProps) {
       >
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.ground },
+  screen: { overflow: 'hidden', backgroundColor: colors.ground },
   wash: {
     position: 'absolute',
     top: 0,

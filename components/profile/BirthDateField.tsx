@@ -3,17 +3,14 @@ import { useController, type Control } from 'react-hook-form';
 
 import { DateField } from '@/components/common/DateField';
 import { strings } from '@/constants/i18n';
-import { getAgeYears, getToday, isIsoDate, toIsoDate, type IsoDate } from '@/domain/dates';
+import { getAgeYears, getToday, isIsoDate, toIsoDate, toLocalDate } from '@/domain/dates';
 import { isInRange, LIMITS } from '@/domain/limits';
 import type { ProfileFormValues } from '@/hooks/useProfileForm';
+import { useToday } from '@/hooks/useToday';
 
 type BirthDateFieldProps = { control: Control<ProfileFormValues> };
 
 const INITIAL_PICKER_AGE_YEARS = 30;
-
-function getDateYearsAgo(yearCount: number): IsoDate {
-  return toIsoDate(subYears(new Date(), yearCount));
-}
 
 function getValidAge(birthDate: string): number | null {
   if (!isIsoDate(birthDate)) return null;
@@ -31,6 +28,8 @@ export function BirthDateField({ control }: BirthDateFieldProps) {
     field: { value, onChange },
     formState: { submitCount },
   } = useController({ control, name: 'birthDate', rules: { validate: getBirthDateError } });
+  const today = toLocalDate(useToday());
+  const getDateYearsAgo = (yearCount: number) => toIsoDate(subYears(today, yearCount));
   const ageYears = getValidAge(value);
 
   return (

@@ -21,8 +21,8 @@ export function CameraPanel({ onScan }: CameraPanelProps) {
   const text = strings.products.scanner;
 
   useEffect(() => {
-    prepareScanner().then(setIsAvailable, () => setIsAvailable(false));
-  }, []);
+    if (isAvailable === null) prepareScanner().then(setIsAvailable, () => setIsAvailable(false));
+  }, [isAvailable]);
 
   // The permission may have been granted in the system settings.
   useEffect(() => {
@@ -30,7 +30,13 @@ export function CameraPanel({ onScan }: CameraPanelProps) {
     return () => subscription.remove();
   }, [refreshPermission]);
 
-  if (isAvailable === false) return <CameraMessage status="unavailable" />;
+  if (isAvailable === false) {
+    return (
+      <CameraMessage status="unavailable">
+        <Button label={text.retryCamera} variant="text" onPress={() => setIsAvailable(null)} />
+      </CameraMessage>
+    );
+  }
   if (isAvailable === null || permission === null) return <LoadingState label={text.starting} />;
   if (!permission.granted) {
     return (

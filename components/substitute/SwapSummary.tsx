@@ -7,8 +7,11 @@ import { strings } from '@/constants/i18n';
 import { formatGrouped } from '@/constants/i18n/format';
 import { LIMITS } from '@/domain/limits';
 import { findBasisError } from '@/domain/substitution';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { SwapForm } from '@/hooks/useSwapForm';
+
+import { formatReplacementGrams } from './formatReplacementGrams';
 
 type SwapSummaryProps = { form: SwapForm };
 
@@ -22,6 +25,7 @@ function getPrompt({ original, replacement }: SwapForm): string {
 export function SwapSummary({ form }: SwapSummaryProps) {
   const { pair, basis, substitution, hasDeletedProduct } = form;
   const { isCompact } = useLayoutMetrics();
+  useAnnouncement(substitution ? formatReplacementGrams(substitution) : undefined);
   const basisError = pair && findBasisError(pair, basis);
 
   if (hasDeletedProduct)

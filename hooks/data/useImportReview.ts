@@ -36,7 +36,7 @@ export function useImportReview({ table }: CsvFile, roles: ColumnRoles) {
 
   useEffect(() => {
     let isStale = false;
-    function onProgress(fraction: number) {
+    function reportProgress(fraction: number) {
       if (!isStale) setReadState({ status: 'reading', fraction });
     }
     async function readFile() {
@@ -44,7 +44,7 @@ export function useImportReview({ table }: CsvFile, roles: ColumnRoles) {
         roles,
         answers,
         today: getToday(),
-        onProgress,
+        onProgress: reportProgress,
       });
       if (isStale) return;
       setReadState(result);

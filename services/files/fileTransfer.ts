@@ -32,14 +32,15 @@ function deleteCacheDirectory(name: string): void {
 async function pickTextFile(): Promise<PickResult> {
   try {
     // No type filter: Android providers report CSV and JSON under many different MIME types.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    // Android would copy the whole file on the UI thread, before its size is checked.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'android' });
     const asset = assets?.[0];
     if (!asset) return { status: 'cancelled' };
 
     const file = new File(asset.uri);
     return await readTextFile({
       name: asset.name,
-      byteCount: file.size,
+      byteCount: asset.size ?? file.size,
       readBytes: () => file.bytes(),
     });
   } catch {

@@ -53,11 +53,10 @@ async function readPairs(keys: string[]) {
     const pairs: StoredPair[] = [];
     const failedKeys: string[] = [];
     for (const key of keys) {
-      try {
-        pairs.push([key, await AsyncStorage.getItem(key)]);
-      } catch {
-        failedKeys.push(key);
-      }
+      // iOS returns null for a key whose file it has just failed to read.
+      const rawValue = await AsyncStorage.getItem(key).catch(() => null);
+      if (rawValue === null) failedKeys.push(key);
+      else pairs.push([key, rawValue]);
     }
     if (pairs.length === 0) throw batchError;
     return { pairs, failedKeys };

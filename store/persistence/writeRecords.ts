@@ -52,3 +52,13 @@ export async function quarantineRecords(records: readonly UnreadableRecord[]): P
     await AsyncStorage.setItem(key.replace(KEY_PREFIX, QUARANTINE_PREFIX), rawValue);
   }
 }
+
+/**
+ * After a failed write, iOS keeps the change in its in-memory manifest and treats a retry as a
+ * no-op. Writing any small value saves the manifest.
+ */
+export async function flushStorage(): Promise<void> {
+  const markerKey = `${KEY_PREFIX}flush`;
+  await AsyncStorage.setItem(markerKey, '');
+  await AsyncStorage.removeItem(markerKey);
+}

@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
+
 import type { SliceCreator } from '../appState';
-import { createChangeSet } from '../persistence/changeSet';
+import { createChangeSet, type ChangeSet } from '../persistence/changeSet';
 import { requestPersistentStorage } from '../persistence/platformStorage';
 import {
   parseStoredPairs,
@@ -8,6 +10,7 @@ import {
   type UnreadableRecord,
 } from '../persistence/readRecords';
 import {
+  flushStorage,
   quarantineRecords,
   removeAllUnusedKeys,
   writeChangeSet,
@@ -31,6 +34,8 @@ export type StorageSlice = {
 
 export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
   let lastWrite = Promise.resolve(true);
+  // The change set of `lastWrite`, until that write starts.
+  let waitingChangeSet: ChangeSet | null = null;
 
   async function runWrite(task: WriteTask): Promise<boolean> {
     // Another tab may have stored a newer format since `task` was queued.
@@ -38,6 +43,7 @@ export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
     try {
       await task();
       if (get().failedWrites.includes(task)) {
+        await flushStorage();
         set({ failedWrites: get().failedWrites.filter((failedTask) => failedTask !== task) });
       }
       return true;
@@ -47,7 +53,8 @@ export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
     }
   }
 
-  function enqueueWrite(task: WriteTask): Promise<boolean> {
+  function enqueueWrite(task: WriteTask, changeSet: ChangeSet | null = null): Promise<boolean> {
+    waitingChangeSet = changeSet;
     lastWrite = lastWrite.then(() => runWrite(task));
     return lastWrite;
   }
@@ -67,6 +74,7 @@ export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
     failedWrites: [],
 
     async loadData() {
+      waitingChangeSet = null;
       try {
         const { patch, unreadableRecords, hasNewerVersion } = await readAllRecords();
         const loadStatus = hasNewerVersion ? 'newerVersion' : 'ready';
@@ -92,14 +100,18 @@ export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
       const changeSet = createChangeSet(get(), patch);
       set(patch);
       requestPersistentStorage();
+      // A waiting write reads the current values, so it also covers fast edits of the same record.
+      if (isEqual(changeSet, waitingChangeSet)) return lastWrite;
+
       return enqueueWrite(async () => {
+        if (waitingChangeSet === changeSet) waitingChangeSet = null;
         await quarantineReplacedRecords(changeSet.changedKeys);
         await writeChangeSet(changeSet, get, onProgress);
-      });
+      }, changeSet);
     },
 
     async retryFailedWrites() {
-      const results = await Promise.all(get().failedWrites.map(enqueueWrite));
+      const results = await Promise.all(get().failedWrites.map((task) => enqueueWrite(task)));
       return results.every(Boolean);
     },
 

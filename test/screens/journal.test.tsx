@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { useAppStore } from '@/store/useAppStore';
 
 import { buildEntry } from '../support/builders';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -33,4 +35,20 @@ test('a deleted entry comes back with Undo', async () => {
 
   await pressControl('Undo');
   expect(screen.getByTestId('entry-2026-03-01')).toHaveTextContent(/80 kg/);
+});
+
+test('Undo onto a date taken meanwhile keeps the note within its limit', async () => {
+  await renderApp('/journal', { entries: [{ ...entries[0], note: 'a'.repeat(1500) }] });
+  await pressControl('1 March');
+  await pressControl('Delete entry');
+  await act(() =>
+    useAppStore
+      .getState()
+      .saveEntry(buildEntry('2026-03-01', { waistCm: 90, note: 'b'.repeat(1500) })),
+  );
+  await pressControl('Undo');
+
+  expect(Object.values(useAppStore.getState().entries)).toMatchObject([
+    { weightKg: 80, waistCm: 90, note: `${'b'.repeat(1500)}\n${'a'.repeat(498)}…` },
+  ]);
 });

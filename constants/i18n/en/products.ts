@@ -126,6 +126,7 @@ export const products = {
       },
       unavailable: { title: 'No camera available', message: 'You can type the barcode instead.' },
     },
+    retryCamera: 'Try the camera again',
     allowCamera: 'Allow camera',
     openSettings: 'Open settings',
   },

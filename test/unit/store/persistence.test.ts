@@ -47,6 +47,24 @@ describe('saving', () => {
     ]);
   });
 
+  test('edits that queue up behind each other are written once, with the last value', async () => {
+    const state = await launchStore();
+    const setItemSpy = jest.spyOn(fakeAsyncStorage, 'setItem');
+    await Promise.all([81, 82, 83].map((weightKg) => state.saveEntry({ ...entry, weightKg })));
+    expect(setItemSpy.mock.calls.map(([, value]) => JSON.parse(value).data.weightKg)).toEqual([83]);
+  });
+
+  test('an edit made while its record is being written is written too', async () => {
+    const state = await launchStore();
+    let laterWrite;
+    jest.spyOn(fakeAsyncStorage, 'setItem').mockImplementationOnce(async () => {
+      laterWrite = state.saveEntry({ ...entry, weightKg: 79 });
+    });
+    await state.saveEntry(entry);
+    await laterWrite;
+    expect((await launchStore()).entries[entry.id].weightKg).toBe(79);
+  });
+
   test('saving a recipe does not overwrite an edited basic product', async () => {
     const product = buildProduct({ name: 'My rice' });
     await (
@@ -155,6 +173,14 @@ describe('a full disk', () => {
     failure.mockRestore();
     await getState().retryFailedWrites();
     expect((await launchStore()).entries[entry.id]).toEqual(entry);
+  });
+
+  test('a retried deletion does not succeed while nothing can be written', async () => {
+    const state = await launchStore(createStorageItems({ entries: [entry] }));
+    injectFailure('setItem');
+    jest.spyOn(fakeAsyncStorage, 'removeItem').mockRejectedValueOnce(new Error('Disk full'));
+    await state.deleteEntry(entry.id);
+    expect(await getState().retryFailedWrites()).toBe(false);
   });
 
   test('a late retry does not overwrite a newer value', async () => {

@@ -15,7 +15,7 @@ export const CATEGORY_TONES: Record<BodyCategory, Tone> = {
   essential: 'info',
   athletes: 'teal',
   fitness: 'good',
-  average: 'caution',
+  average: 'accent',
   low: 'info',
   healthy: 'good',
   high: 'caution',

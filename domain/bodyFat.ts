@@ -15,7 +15,8 @@ export type TapeMeasurements = {
 
 export type BodyFatInput = { [Key in keyof TapeMeasurements]: TapeMeasurements[Key] | null };
 
-export type BodyFatError = 'neckTooSmall' | 'waistNotAboveNeck' | 'resultTooLow' | 'resultTooHigh';
+export type BodyFatError =
+  'neckTooSmall' | 'neckTooLarge' | 'waistNotAboveNeck' | 'resultTooLow' | 'resultTooHigh';
 
 export type BodyFatEstimate = {
   status: 'valid';
@@ -30,8 +31,9 @@ export type BodyFatResult =
 /** Standard error of estimate against underwater weighing (Hodgdon and Beckett, 1984). */
 export const TYPICAL_ERROR_POINTS: Record<Sex, number> = { male: 3.5, female: 3.7 };
 
-// A smaller neck is almost always a value in inches typed as centimetres.
+// A neck outside this range is almost always inches typed as centimetres, or the reverse.
 const MIN_NECK_CM = 23;
+const MAX_NECK_CM = 75;
 const MIN_PERCENT: Record<Sex, number> = { male: 2, female: 5 };
 const MAX_PERCENT = 75;
 const WAIST_SEARCH_STEP = 0.1;
@@ -54,11 +56,12 @@ export function estimateBodyFat(input: BodyFatInput): BodyFatResult {
   const { sex, heightCm, neckCm, waistCm } = input;
   const hipCm = sex === 'male' ? 0 : input.hipCm;
 
-  // These two checks need neither sex nor height, so they run on a partly filled form.
+  // These checks need neither sex nor height, so they run on a partly filled form.
   if (neckCm !== null && neckCm < MIN_NECK_CM) return { status: 'invalid', error: 'neckTooSmall' };
   if (neckCm !== null && waistCm !== null && waistCm <= neckCm) {
     return { status: 'invalid', error: 'waistNotAboveNeck' };
   }
+  if (neckCm !== null && neckCm > MAX_NECK_CM) return { status: 'invalid', error: 'neckTooLarge' };
   if (sex === null || heightCm === null || neckCm === null || waistCm === null || hipCm === null) {
     return { status: 'incomplete' };
   }

@@ -1,7 +1,7 @@
 import { estimateBmi } from './bmi';
 import { estimateBodyFat } from './bodyFat';
 import type { JournalEntry } from './journalEntry';
-import { getMeasurementUnit, type JournalMeasurementKey } from './measurements';
+import { getMeasurementUnit, roundMeasurement, type JournalMeasurementKey } from './measurements';
 import type { Profile } from './profile';
 import { convertFromMetric, type UnitSystem } from './units';
 import { estimateWhr } from './waistHipRatio';
@@ -19,7 +19,7 @@ export function getMetricUnit(metric: JournalMetric, unitSystem: UnitSystem): st
 }
 
 export function getMetricDecimalCount(metric: JournalMetric): number {
-  return metric === 'whr' ? 2 : 1;
+  return metric === 'bmi' || metric === 'bodyFat' ? 1 : 2;
 }
 
 /** Returns the value in display units, or null when `entry` lacks the measurements for it. */
@@ -37,5 +37,7 @@ export function getMetricValue(
     return result.status === 'valid' ? result.percent : null;
   }
   const value = entry[metric];
-  return value === null ? null : convertFromMetric(value, getMeasurementUnit(metric, unitSystem));
+  return value === null
+    ? null
+    : roundMeasurement(convertFromMetric(value, getMeasurementUnit(metric, unitSystem)));
 }

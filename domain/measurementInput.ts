@@ -1,12 +1,16 @@
 import { isInRange } from './limits';
-import { getMeasurementUnit, getMetricRange, type MeasurementKey } from './measurements';
+import {
+  getMeasurementUnit,
+  getMetricRange,
+  roundMeasurement,
+  type MeasurementKey,
+} from './measurements';
 import {
   createNumberError,
   parseNumber,
   type NumberRule,
   type ParsedNumber,
 } from './numberParsing';
-import { roundTo } from './rounding';
 import {
   convertFromMetric,
   convertToMetric,
@@ -36,12 +40,6 @@ export function usesFeetAndInches(key: MeasurementKey, unitSystem: UnitSystem): 
   return key === 'heightCm' && unitSystem === 'imperial';
 }
 
-/** Keeps a typed second decimal (33.25 in) and drops a converted one (176.37 lb). */
-function roundForInput(displayValue: number): number {
-  const isExactAtTwoDecimals = roundTo(displayValue, 2) === roundTo(displayValue, 6);
-  return roundTo(displayValue, isExactAtTwoDecimals ? 2 : 1);
-}
-
 export function createMeasurementInput(
   key: MeasurementKey,
   metricValue: number | null,
@@ -51,7 +49,7 @@ export function createMeasurementInput(
   if (metricValue === null) return input;
 
   const unit = getMeasurementUnit(key, unitSystem);
-  const displayValue = roundForInput(convertFromMetric(metricValue, unit));
+  const displayValue = roundMeasurement(convertFromMetric(metricValue, unit));
   if (!usesFeetAndInches(key, unitSystem)) return { ...input, text: String(displayValue) };
 
   const { feet, inches } = splitFeetAndInches(displayValue);

@@ -1,5 +1,5 @@
 import { LIMITS, type Range } from './limits';
-import { roundDown, roundUp } from './rounding';
+import { roundDown, roundTo, roundUp } from './rounding';
 import { convertFromMetric, UNITS, type Unit, type UnitSystem } from './units';
 
 export const CIRCUMFERENCE_KEYS = [
@@ -34,4 +34,10 @@ export function getDisplayRange(key: MeasurementKey, unitSystem: UnitSystem): Ra
     min: roundUp(convertFromMetric(min, unit), 1),
     max: roundDown(convertFromMetric(max, unit), 1),
   };
+}
+
+/** Keeps a typed second decimal (33.25 in) and drops a converted one (176.37 lb). */
+export function roundMeasurement(displayValue: number): number {
+  const isExactAtTwoDecimals = roundTo(displayValue, 2) === roundTo(displayValue, 6);
+  return roundTo(displayValue, isExactAtTwoDecimals ? 2 : 1);
 }

@@ -5,6 +5,5 @@ import type { NumberRule } from './numberParsing';
 export const NUMBER_RULES = {
   ageYears: { range: LIMITS.ageYears, isInteger: true },
   grams: { range: LIMITS.grams },
-  cookedWeightGrams: { range: LIMITS.cookedWeightGrams },
   servings: { range: LIMITS.servings, isInteger: true },
 } as const satisfies Record<string, NumberRule>;

@@ -69,3 +69,21 @@ export function createProductWithoutReview(template: ProductTemplate): Product |
   const product = createProduct(template, createProductInput(template));
   return product && findValueWarning(product) === null ? product : null;
 }
+
+/**
+ * The text of each nutrient after a switch to `labelBasis`. A template value is per 100 g, so it is
+ * cleared rather than read as per serving, and restored on the way back. Typed text is kept.
+ */
+export function switchLabelBasis(
+  template: ProductTemplate,
+  input: ProductInput,
+  labelBasis: ProductInput['labelBasis'],
+): ProductInput {
+  if (labelBasis === input.labelBasis) return input;
+  const templateInput = createProductInput(template);
+  const nutrientTexts = mapKeysToValues(NUTRIENTS, (nutrient) => {
+    if (labelBasis === 'per100g') return input[nutrient] || templateInput[nutrient];
+    return input[nutrient] === templateInput[nutrient] ? '' : input[nutrient];
+  });
+  return { ...input, ...nutrientTexts, labelBasis };
+}

@@ -1,11 +1,12 @@
 import { getTimestamp } from './dates';
 import type { Product } from './food';
-import { MAX_TEXT_LENGTH } from './limits';
-import { parseNumber } from './numberParsing';
+import { LIMITS, MAX_MACRO_SUM_PER_100G, MAX_TEXT_LENGTH } from './limits';
+import { parseNumber, type NumberRule } from './numberParsing';
 import { NUMBER_RULES } from './numberRules';
 import { createBasicProduct } from './productInput';
 import type { DraftRow, Recipe, RecipeDraft, RecipeIngredient } from './recipe';
 import { calculateTotals, divideTotals } from './recipeTotals';
+import { roundUp } from './rounding';
 import { truncateText } from './text';
 
 export type DraftSummary = ReturnType<typeof summarizeDraft>;
@@ -37,16 +38,29 @@ export function parseServings(draft: RecipeDraft): number | null {
   return parseNumber(draft.servingsText, NUMBER_RULES.servings).value;
 }
 
+function listValidRows(draft: RecipeDraft) {
+  return draft.rows.flatMap((row) => {
+    const grams = parseRowGrams(row);
+    return grams === null ? [] : { grams, snapshot: row.snapshot };
+  });
+}
+
+/** A dish cannot weigh so little that its values per 100 g pass the limits for any food. */
+export function getCookedWeightRule(draft: RecipeDraft): NumberRule {
+  const { kcal, protein, carbs, fat } = calculateTotals(listValidRows(draft));
+  const minByEnergy = (kcal / LIMITS.kcalPer100g.max) * 100;
+  const minByMacros = ((protein + carbs + fat) / MAX_MACRO_SUM_PER_100G) * 100;
+  const { min, max } = LIMITS.cookedWeightGrams;
+  return { range: { min: roundUp(Math.max(min, minByEnergy, minByMacros)), max } };
+}
+
 export function parseCookedWeight(draft: RecipeDraft) {
-  return parseNumber(draft.cookedWeightText, NUMBER_RULES.cookedWeightGrams);
+  return parseNumber(draft.cookedWeightText, getCookedWeightRule(draft));
 }
 
 /** Rows with invalid grams are left out of the totals. */
 export function summarizeDraft(draft: RecipeDraft) {
-  const validRows = draft.rows.flatMap((row) => {
-    const grams = parseRowGrams(row);
-    return grams === null ? [] : { grams, snapshot: row.snapshot };
-  });
+  const validRows = listValidRows(draft);
   const total = calculateTotals(validRows);
   const servings = parseServings(draft);
   const cookedGrams = draft.isCookedWeightConfirmed ? parseCookedWeight(draft).value : null;

@@ -1,4 +1,4 @@
-import { findBand, type Bands } from './bands';
+import { isInRange } from './limits';
 import type { Sex } from './profile';
 import { roundTo } from './rounding';
 
@@ -14,17 +14,14 @@ export const WHR_SITES = ['waistCm', 'hipCm'] as const;
 /** The risk is high strictly above this ratio. */
 export const WHR_LIMITS: Record<Sex, number> = { female: 0.85, male: 0.9 };
 
-const DISPLAY_STEP = 0.01;
+// Mixing inches with centimetres changes the ratio by a factor of 2.54, which lands outside this.
+const PLAUSIBLE_RATIOS = { min: 0.45, max: 1.7 };
 
-export function getWhrBands(sex: Sex): Bands<WhrCategory> {
-  return [
-    { category: 'lowRisk', from: 0 },
-    { category: 'highRisk', from: roundTo(WHR_LIMITS[sex] + DISPLAY_STEP, 2) },
-  ];
-}
-
+/** Null when a measurement is missing or the ratio is implausible. */
 export function estimateWhr({ waistCm, hipCm, sex }: WhrInput): WhrEstimate | null {
   if (waistCm === null || hipCm === null) return null;
   const ratio = roundTo(waistCm / hipCm, 2);
-  return { ratio, category: sex && findBand(ratio, getWhrBands(sex)).category };
+  if (!isInRange(ratio, PLAUSIBLE_RATIOS)) return null;
+  if (sex === null) return { ratio, category: null };
+  return { ratio, category: ratio > WHR_LIMITS[sex] ? 'highRisk' : 'lowRisk' };
 }

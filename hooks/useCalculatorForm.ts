@@ -66,6 +66,25 @@ export function useCalculatorValues(): BodyValues {
   return useWatch({ control: useCalculatorControl(), compute: parseFormValues });
 }
 
+function listFilledKeys({
+  ageText,
+  heightCm,
+  weightKg,
+  neckCm,
+  waistCm,
+  hipCm,
+}: CalculatorFormValues): string[] {
+  const keys = [heightCm, weightKg, neckCm, waistCm, hipCm]
+    .filter(({ text }) => text !== '')
+    .map(({ key }) => key);
+  return ageText === '' ? keys : [...keys, 'ageYears'];
+}
+
+/** The keys of BodyValues whose field holds text, whether valid or not. */
+export function useFilledInputKeys(): string[] {
+  return useWatch({ control: useCalculatorControl(), compute: listFilledKeys });
+}
+
 /** Returns a function that gives the date of the entry that a measurement is pre-filled from. */
 export function usePrefillDates(): (key: CalculatorMeasurementKey) => IsoDate | undefined {
   const entries = useAppStore(selectEntriesNewestFirst);

@@ -1,9 +1,8 @@
 import { router, useIsFocused, useNavigation, type Href } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { interceptBrowserBack } from '@/services/browserBack';
-
+import { useBrowserBack } from './useBrowserBack';
 import { useGoBack } from './useGoBack';
 
 export type ExitGuard = ReturnType<typeof useExitGuard>;
@@ -22,11 +21,7 @@ export function useExitGuard(hasUnsavedChanges: boolean, parentHref: Href) {
   });
 
   const requestExit = () => setExit({ navigate: goBack, isApproved: !hasUnsavedChanges });
-  const handleBrowserBack = useEffectEvent(requestExit);
-  useEffect(
-    () => (hasUnsavedChanges && isFocused ? interceptBrowserBack(handleBrowserBack) : undefined),
-    [hasUnsavedChanges, isFocused],
-  );
+  useBrowserBack(hasUnsavedChanges && isFocused, requestExit);
 
   // Navigates only after the render that disables usePreventRemove.
   useEffect(() => {

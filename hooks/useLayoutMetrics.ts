@@ -17,5 +17,11 @@ export function useLayoutMetrics() {
     paddingHorizontal: gutter,
   };
   // Large system text leaves as little room as a narrow screen does.
-  return { columnStyle, isCompact: width / fontScale < sizes.compactScreenWidth };
+  const isCompact = width / fontScale < sizes.compactScreenWidth;
+  return {
+    columnStyle,
+    isCompact,
+    isWide: width >= sizes.contentMaxWidth,
+    cardPadding: isCompact ? space.md : space.lg,
+  };
 }

@@ -8,6 +8,8 @@ import {
   createProduct,
   createProductInput,
   listUnconfirmedValues,
+  switchLabelBasis,
+  type ProductInput,
   type ProductTemplate,
 } from '@/domain/productInput';
 import { useAppStore } from '@/store/useAppStore';
@@ -30,7 +32,7 @@ export function useProductForm(initialTemplate: ProductTemplate) {
   const saveProduct = useProductSave();
   const [template, setTemplate] = useState(initialTemplate);
   const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, getValues, handleSubmit, reset } = useForm({
     defaultValues: createProductInput(template),
   });
 
@@ -42,14 +44,22 @@ export function useProductForm(initialTemplate: ProductTemplate) {
     onSaved(product);
   }
 
-  function submitProduct(onSaved: (product: Product) => void) {
+  function setLabelBasis(labelBasis: ProductInput['labelBasis']) {
+    reset(switchLabelBasis(template, getValues(), labelBasis), { keepDefaultValues: true });
+  }
+
+  /** Asks before saving when `asksFirst`, and always when a value is still missing. */
+  function submitProduct(
+    onSaved: (product: Product) => void,
+    { asksFirst } = { asksFirst: false },
+  ) {
     return handleSubmit((input) => {
       const product = createProduct(template, input);
       if (product === null) return;
 
       const missingValues = listUnconfirmedValues(template, input);
       const onConfirm = () => completeSave(product, onSaved);
-      if (missingValues.length === 0) onConfirm();
+      if (missingValues.length === 0 && !asksFirst) onConfirm();
       else
         setPendingConfirmation({
           missingValues,
@@ -59,5 +69,13 @@ export function useProductForm(initialTemplate: ProductTemplate) {
     })();
   }
 
-  return { control, template, isDirty: formState.isDirty, pendingConfirmation, submitProduct };
+  return {
+    control,
+    template,
+    isPrefilled: initialTemplate.kcal100 !== undefined,
+    isDirty: formState.isDirty,
+    pendingConfirmation,
+    setLabelBasis,
+    submitProduct,
+  };
 }

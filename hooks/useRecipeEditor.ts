@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import { strings } from '@/constants/i18n';
-import type { RecipeDraft } from '@/domain/recipe';
-import { createRecipe, findInvalidField } from '@/domain/recipeDraft';
+import type { Product } from '@/domain/food';
+import type { Recipe, RecipeDraft } from '@/domain/recipe';
+import { createRecipe, duplicateRecipe, findInvalidField } from '@/domain/recipeDraft';
+import { createId } from '@/services/ids';
 import { useAppStore } from '@/store/useAppStore';
 
 import { useExitGuard } from './useExitGuard';
@@ -33,18 +35,31 @@ export function useRecipeEditor(id: string) {
     return false;
   }
 
+  function storeRecipe(nextRecipe: Recipe, basicProducts: Product[], message: string) {
+    // A pending Undo would recreate the draft.
+    hideToast();
+    void acknowledgeWrite(useAppStore.getState().saveRecipe(nextRecipe, basicProducts, id), {
+      message,
+    });
+  }
+
   function submitRecipe() {
     if (!validateDraft(findInvalidField)) return;
     const { recipe: nextRecipe, basicProducts } = createRecipe(draft, recipe?.createdAt);
-    hideToast();
-    void acknowledgeWrite(useAppStore.getState().saveRecipe(nextRecipe, basicProducts), {
-      message: strings.recipes.saved,
-    });
+    storeRecipe(nextRecipe, basicProducts, strings.recipes.saved);
     exitGuard.exitWithoutAsking();
   }
 
+  /** The copy takes the unsaved edits, and the original stays as it was saved. */
+  function submitCopy() {
+    if (!validateDraft(findInvalidField) || exitGuard.hasExited) return;
+    const { recipe: editedRecipe, basicProducts } = createRecipe(draft);
+    const copy = duplicateRecipe(editedRecipe, createId(), strings.recipes.copySuffix);
+    storeRecipe(copy, basicProducts, strings.recipes.duplicated);
+    exitGuard.replaceWithoutAsking(`/recipes/${copy.id}`);
+  }
+
   function discardDraft() {
-    // A pending Undo would edit the draft again.
     hideToast();
     void useAppStore.getState().deleteDraft(id);
   }
@@ -62,6 +77,7 @@ export function useRecipeEditor(id: string) {
     focusField,
     validateDraft,
     submitRecipe,
+    submitCopy,
     discardDraft,
   };
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { InnerScreen } from '@/components/layout/InnerScreen';
 import { createRouteHandlers } from '@/components/products/foodHandlers';
-import { BarcodeScanner } from '@/components/scanner/BarcodeScanner';
+import { LazyBarcodeScanner } from '@/components/scanner/LazyBarcodeScanner';
 import { strings } from '@/constants/i18n';
 
 // Replacing this route releases the camera, and Back then returns to the list.
@@ -11,7 +11,7 @@ const handlers = createRouteHandlers((href) => router.replace(href));
 export default function ScanRoute() {
   return (
     <InnerScreen title={strings.products.scanner.title} parentHref="/products">
-      <BarcodeScanner handlers={handlers} />
+      <LazyBarcodeScanner handlers={handlers} />
     </InnerScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { BandedScale } from '@/components/charts/BandedScale';
+import { createBmiScale } from '@/components/charts/bodyScales';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Flex';
@@ -12,27 +13,20 @@ import { useAppStore } from '@/store/useAppStore';
 
 import type { DetailsProps } from './DeferredDetails';
 
-const SCALE_RANGE = { min: 12, max: 40 };
-
 export function BmiDetails({ values }: DetailsProps) {
   const estimate = estimateBmi(values);
   const unit = UNITS[useAppStore(selectUnitSystem)].mass;
   const text = strings.calculators.bmi;
   if (estimate === null) return null;
 
-  const { bmi, heightCm, bands, category } = estimate;
-  if (bands === null || category === null) return <Notice message={text.sexRequired} />;
+  const { heightCm, bands } = estimate;
+  const scale = createBmiScale(estimate);
+  if (bands === null || scale === null) return <Notice message={text.sexRequired} />;
 
   const { min, max } = getNormalWeightRange(heightCm, bands, unit);
   return (
     <Card title={text.scaleTitle}>
-      <BandedScale
-        title={text.title}
-        bands={bands}
-        range={SCALE_RANGE}
-        value={bmi}
-        category={category}
-      />
+      <BandedScale title={text.title} scale={scale} />
       <Row>
         <QuantityTile label={text.normalRange} value={`${min}–${max}`} unit={unit} />
       </Row>

@@ -1,22 +1,14 @@
 import { BandedScale } from '@/components/charts/BandedScale';
+import { createAgeScale, createSexScale } from '@/components/charts/bodyScales';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { strings } from '@/constants/i18n';
 import { estimateBodyFat } from '@/domain/bodyFat';
-import {
-  classifyByAge,
-  classifyBySex,
-  getAgeBands,
-  getBodyFatCaution,
-  getBodyFatNotes,
-  SEX_BANDS,
-} from '@/domain/bodyFatCategories';
+import { getBodyFatCaution, getBodyFatNotes } from '@/domain/bodyFatCategories';
 import { ADULT_AGE_YEARS } from '@/domain/profile';
 
 import { BodyCompositionCard } from './BodyCompositionCard';
 import type { DetailsProps } from './DeferredDetails';
-
-const SCALE_MAX_PERCENT = { male: 40, female: 50 };
 
 export function BodyFatDetails({ values }: DetailsProps) {
   const result = estimateBodyFat(values);
@@ -28,19 +20,12 @@ export function BodyFatDetails({ values }: DetailsProps) {
   const { sex } = result.measurements;
   const caution = getBodyFatCaution(percent, sex);
   const notes = ageYears === null ? [] : getBodyFatNotes(percent, sex, ageYears);
-  const max = SCALE_MAX_PERCENT[sex];
 
   return (
     <>
       {caution && <Notice tone="caution" message={text.cautions[caution]} />}
       <Card title={text.forSex(sex)} subtitle={text.sexScaleSource}>
-        <BandedScale
-          title={text.forSex(sex)}
-          bands={SEX_BANDS[sex]}
-          range={{ min: SEX_BANDS[sex][0].from, max }}
-          value={percent}
-          category={classifyBySex(percent, sex)}
-        />
+        <BandedScale title={text.forSex(sex)} scale={createSexScale(result)} />
       </Card>
       {ageYears === null ? (
         <Notice message={text.ageInvitation} />
@@ -51,10 +36,7 @@ export function BodyFatDetails({ values }: DetailsProps) {
         >
           <BandedScale
             title={text.ageScaleTitle(sex, ageYears)}
-            bands={getAgeBands(sex, ageYears)}
-            range={{ min: 0, max }}
-            value={percent}
-            category={classifyByAge(percent, sex, ageYears)}
+            scale={createAgeScale(result, ageYears)}
           />
           {notes.length > 0 && (
             <Notice message={notes.map((note) => text.notes[note]).join('\n\n')} />

@@ -1,5 +1,4 @@
 import { Badge } from '@/components/common/Badge';
-import { ResultMessage } from '@/components/common/ResultMessage';
 import { strings } from '@/constants/i18n';
 import { formatFixed } from '@/constants/i18n/format';
 import { estimateBodyFat, getBodyFatSites } from '@/domain/bodyFat';
@@ -10,6 +9,7 @@ import { useAppStore } from '@/store/useAppStore';
 
 import { CategoryBadge } from './CategoryBadge';
 import { ResultDetail } from './ResultDetail';
+import { ResultError } from './ResultError';
 import { ResultPrompt } from './ResultPrompt';
 import { ResultValue } from './ResultValue';
 
@@ -28,15 +28,7 @@ export function BodyFatSummary() {
     );
   }
   if (result.status === 'invalid') {
-    const hint = text.errors[result.error](unitSystem);
-    return (
-      <ResultMessage
-        icon="alert-circle-outline"
-        tone="caution"
-        title={text.errorTitle}
-        message={hint}
-      />
-    );
+    return <ResultError hint={text.errors[result.error](unitSystem)} />;
   }
 
   const { percent } = result;

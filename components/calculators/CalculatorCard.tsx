@@ -1,8 +1,10 @@
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Scale } from '@/components/charts/bodyScales';
+import { ScaleTape } from '@/components/charts/ScaleTape';
 import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
 import { cardSurfaceStyle } from '@/components/common/Card';
 import { Column, Row } from '@/components/common/Flex';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -12,13 +14,15 @@ import { TapeTicks } from '@/components/common/TapeTicks';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radii, sizes, space } from '@/constants/theme';
 
+import { CategoryBadge } from './CategoryBadge';
+
 type CalculatorCardProps = {
   href: Href;
   icon: IconName;
   title: string;
   description: string;
   /** Null when the stored data gives no result. */
-  reading: { value: string; unit?: string; badge: ReactNode } | null;
+  reading: { value: string; unit?: string; label?: string; scale?: Scale | null } | null;
 };
 
 export function CalculatorCard({ href, icon, title, description, reading }: CalculatorCardProps) {
@@ -35,13 +39,20 @@ export function CalculatorCard({ href, icon, title, description, reading }: Calc
         {reading ? (
           <Column gap="hair" style={styles.reading}>
             <Quantity variant="title" value={reading.value} unit={reading.unit} />
-            {reading.badge}
+            {reading.scale && <CategoryBadge category={reading.scale.category} />}
+            {reading.label !== undefined && <Badge label={reading.label} tone="accent" />}
           </Column>
         ) : (
           <Icon name="chevron-forward" color={colors.textFaint} />
         )}
       </Row>
-      <TapeTicks />
+      {reading?.scale ? (
+        <Column style={styles.scale}>
+          <ScaleTape scale={reading.scale} height={space.xs} />
+        </Column>
+      ) : (
+        <TapeTicks />
+      )}
     </Touchable>
   );
 }
@@ -52,7 +63,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.hubCard,
     paddingHorizontal: space.md,
     paddingTop: space.md,
-    paddingBottom: space.xs,
+    paddingBottom: space.xxs,
   },
+  scale: { paddingHorizontal: space.md, paddingBottom: space.xs },
   reading: { alignItems: 'flex-end', maxWidth: '50%' },
 });

@@ -1,24 +1,25 @@
-import { Badge } from '@/components/common/Badge';
+import {
+  createAgeScale,
+  createBmiScale,
+  createSexScale,
+  createWhrScale,
+} from '@/components/charts/bodyScales';
 import { strings } from '@/constants/i18n';
 import { formatFixed } from '@/constants/i18n/format';
 import { estimateBmi } from '@/domain/bmi';
 import { estimateBodyFat } from '@/domain/bodyFat';
-import { classifyByAge, classifyBySex } from '@/domain/bodyFatCategories';
 import type { BodyValues } from '@/domain/bodyValues';
 import { estimateCalories } from '@/domain/calories';
 import { estimateWhr } from '@/domain/waistHipRatio';
 import { useLatestBodyValues } from '@/hooks/useLatestBodyValues';
 
 import { CalculatorCard } from './CalculatorCard';
-import { CategoryBadge } from './CategoryBadge';
 
 const { bmi, calories, whr } = strings.calculators;
 
 function getBmiReading(values: BodyValues) {
   const estimate = estimateBmi(values);
-  if (estimate === null) return null;
-  const badge = estimate.category && <CategoryBadge category={estimate.category} />;
-  return { value: formatFixed(estimate.bmi, 1), badge };
+  return estimate && { value: formatFixed(estimate.bmi, 1), scale: createBmiScale(estimate) };
 }
 
 function getCalorieReading(values: BodyValues) {
@@ -30,33 +31,28 @@ function getCalorieReading(values: BodyValues) {
   return {
     value: String(estimate.targetKcal),
     unit: calories.unit,
-    badge: <Badge label={label} tone="accent" />,
+    label,
   };
 }
 
 function getWhrReading(values: BodyValues) {
   const estimate = estimateWhr(values);
-  if (estimate === null) return null;
-  const badge = estimate.category && <CategoryBadge category={estimate.category} />;
-  return { value: formatFixed(estimate.ratio, 2), badge };
+  return (
+    estimate && {
+      value: formatFixed(estimate.ratio, 2),
+      scale: createWhrScale(estimate, values.sex),
+    }
+  );
 }
 
 function getBodyFatReading(values: BodyValues) {
   const result = estimateBodyFat(values);
   if (result.status !== 'valid') return null;
 
-  const { percent } = result;
-  const { sex } = result.measurements;
-  // The card has room for one category, and the one for age is the health reference.
-  const category =
-    values.ageYears === null
-      ? classifyBySex(percent, sex)
-      : classifyByAge(percent, sex, values.ageYears);
-  return {
-    value: formatFixed(percent, 1),
-    unit: '%',
-    badge: <CategoryBadge category={category} />,
-  };
+  // The card has room for one scale, and the one for age is the health reference.
+  const scale =
+    values.ageYears === null ? createSexScale(result) : createAgeScale(result, values.ageYears);
+  return { value: formatFixed(result.percent, 1), unit: '%', scale };
 }
 
 export function CalculatorCards() {

@@ -26,7 +26,7 @@ export function CalculatorScreen({ title, result, footer, children }: Calculator
           <ResultCard>{result}</ResultCard>
         </PinnedBar>
         <ScrollContent>
-          <ProfileBanner />
+          <ProfileBanner hasUnsavedInput={form.formState.isDirty} />
           {children}
           <Disclaimer />
         </ScrollContent>

@@ -41,7 +41,7 @@ export function CalorieOutlook({ values }: DetailsProps) {
         <>
           <Row align="stretch">
             <QuantityTile
-              label={text.dailyBalance}
+              label={weeklyChangeKg < 0 ? text.dailyDeficit : text.dailySurplus}
               value={formatSigned(targetKcal - tdeeKcal)}
               unit={text.unit}
             />

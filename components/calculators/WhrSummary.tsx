@@ -5,13 +5,17 @@ import { useCalculatorValues } from '@/hooks/useCalculatorForm';
 
 import { CategoryBadge } from './CategoryBadge';
 import { ResultDetail } from './ResultDetail';
+import { ResultError } from './ResultError';
 import { ResultPrompt } from './ResultPrompt';
 import { ResultValue } from './ResultValue';
 
 export function WhrSummary() {
   const values = useCalculatorValues();
   const estimate = estimateWhr(values);
-  if (estimate === null) return <ResultPrompt values={values} requiredKeys={WHR_SITES} />;
+  if (values.waistCm === null || values.hipCm === null) {
+    return <ResultPrompt values={values} requiredKeys={WHR_SITES} />;
+  }
+  if (estimate === null) return <ResultError hint={strings.calculators.whr.implausible} />;
 
   const { shortTitle, shapes, sexRequired } = strings.calculators.whr;
   const { ratio, category } = estimate;

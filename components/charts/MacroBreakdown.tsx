@@ -5,13 +5,16 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Flex';
 import { NutrientDot } from '@/components/products/NutrientDot';
 import { strings } from '@/constants/i18n';
-import { formatNumber, formatNutrient } from '@/constants/i18n/format';
+import { formatNumber, formatNutrient, UNKNOWN_VALUE } from '@/constants/i18n/format';
 import { colors, nutrientColors, PINNED_MAX_FONT_SCALE } from '@/constants/theme';
 import { calculateEnergyShares, MACROS, type Basis } from '@/domain/nutrients';
 
 import { createRingArcs } from './ringGeometry';
 
-type MacroBreakdownProps = { amounts: Record<Basis, number> };
+type MacroBreakdownProps = {
+  /** Null draws an empty ring. */
+  amounts: Record<Basis, number> | null;
+};
 
 const RING_SIZE = 116;
 const RING_WIDTH = 12;
@@ -22,7 +25,7 @@ const CIRCLE_PROPS = { cx: '50%', cy: '50%', r: RADIUS, fill: 'none', strokeWidt
 
 /** A ring of energy shares around the kcal. The legend beside it is its text equivalent. */
 export function MacroBreakdown({ amounts }: MacroBreakdownProps) {
-  const shares = calculateEnergyShares(amounts);
+  const shares = calculateEnergyShares(amounts ?? { protein: 0, carbs: 0, fat: 0 });
   const { kcalUnit, shortLabels, energyShare } = strings.nutrients;
 
   return (
@@ -43,7 +46,7 @@ export function MacroBreakdown({ amounts }: MacroBreakdownProps) {
           </Svg>
         </View>
         <AppText variant="heading" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
-          {formatNumber(amounts.kcal, 0)}
+          {amounts ? formatNumber(amounts.kcal, 0) : UNKNOWN_VALUE}
         </AppText>
         <AppText variant="caption" color="textFaint" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
           {kcalUnit}
@@ -56,7 +59,7 @@ export function MacroBreakdown({ amounts }: MacroBreakdownProps) {
             <Column isFlexible>
               <Row gap="hair" isSpread isWrapping>
                 <AppText variant="captionBold">{shortLabels[macro]}</AppText>
-                <AppText variant="label">{formatNutrient(macro, amounts[macro])}</AppText>
+                <AppText variant="label">{formatNutrient(macro, amounts?.[macro] ?? null)}</AppText>
               </Row>
               <AppText variant="micro" color="textFaint">
                 {energyShare(formatNumber(shares[macro] * 100, 0))}

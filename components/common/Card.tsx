@@ -8,12 +8,9 @@ import { AppText } from './AppText';
 type CardProps = ViewProps & { title?: string; subtitle?: string };
 
 export function Card({ title, subtitle, style, children, ...viewProps }: CardProps) {
-  const { isCompact } = useLayoutMetrics();
+  const { cardPadding } = useLayoutMetrics();
   return (
-    <View
-      style={[cardSurfaceStyle, styles.card, isCompact && styles.compact, style]}
-      {...viewProps}
-    >
+    <View style={[cardSurfaceStyle, styles.card, { padding: cardPadding }, style]} {...viewProps}>
       {title !== undefined && (
         <View>
           <AppText variant="subheading" headingLevel={2}>
@@ -38,8 +35,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     borderRadius: radii.md,
   },
-  card: { gap: space.md, padding: space.lg, borderRadius: radii.lg },
-  compact: { padding: space.md },
+  card: { gap: space.md, borderRadius: radii.lg },
 });
 
 export const cardSurfaceStyle = styles.surface;

@@ -1,25 +1,30 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+
 import { Row } from './Flex';
 
-type ChipRowProps = {
-  /** When set, the chips are a radio group with this accessible name. */
-  radioGroupLabel?: string;
-  children: ReactNode;
-};
+type ChipRowProps = { label: string; children: ReactNode };
 
-export function ChipRow({ radioGroupLabel, children }: ChipRowProps) {
+/** A radio group of chips inside a Card. It scrolls from edge to edge, or wraps on a wide screen. */
+export function ChipRow({ label, children }: ChipRowProps) {
+  const { cardPadding, isWide } = useLayoutMetrics();
+  const chips = (
+    <Row role="radiogroup" aria-label={label} gap="xs" isWrapping={isWide}>
+      {children}
+    </Row>
+  );
+  if (isWide) return chips;
+
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
+      style={[styles.scroll, { marginHorizontal: -cardPadding }]}
+      contentContainerStyle={{ paddingHorizontal: cardPadding }}
     >
-      <Row gap="xs" role={radioGroupLabel ? 'radiogroup' : undefined} aria-label={radioGroupLabel}>
-        {children}
-      </Row>
+      {chips}
     </ScrollView>
   );
 }

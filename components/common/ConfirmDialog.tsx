@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
+import { ModalLayer } from '@/components/layout/ModalLayer';
 import { strings } from '@/constants/i18n';
 import { colors, radii, sizes, space } from '@/constants/theme';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -55,15 +56,8 @@ export function ConfirmDialog({
   const sizeStyle = useDialogSize();
   if (overlays === null) return null;
 
-  // Modal adds the focus trap and the Android back button, and draws above another Modal.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <ModalLayer title={title} onClose={onCancel}>
       <KeyboardAvoider>
         <Column isFlexible>
           <overlays.PaperDialog visible onDismiss={onCancel} style={[styles.dialog, sizeStyle]}>
@@ -94,7 +88,7 @@ export function ConfirmDialog({
           </overlays.PaperDialog>
         </Column>
       </KeyboardAvoider>
-    </Modal>
+    </ModalLayer>
   );
 }
 

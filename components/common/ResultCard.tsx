@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, space } from '@/constants/theme';
 
-type ResultCardProps = { children: ReactNode };
+type ResultCardProps = { minHeight?: number; children: ReactNode };
 
 /** The main result of a screen. It is pinned, so its height barely changes between states. */
-export function ResultCard({ children }: ResultCardProps) {
+export function ResultCard({ minHeight = sizes.resultCard, children }: ResultCardProps) {
   return (
-    <View testID="result" role="status" aria-live="polite" style={styles.card}>
+    <View testID="result" role="status" aria-live="polite" style={[styles.card, { minHeight }]}>
       {children}
     </View>
   );
@@ -16,7 +16,6 @@ export function ResultCard({ children }: ResultCardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: sizes.resultCard,
     justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

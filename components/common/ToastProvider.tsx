@@ -14,21 +14,30 @@ import { usePaperOverlays } from './usePaperOverlays';
 
 type ToastProviderProps = { children: ReactNode };
 
+type QueuedToast = Toast & { id: number };
+
 const MESSAGE_DURATION_MS = 2500;
 const UNDO_DURATION_MS = 8000;
+
+/** Consecutive undoable toasts stack up, so that each can be undone in turn. */
+function pushToast(toasts: QueuedToast[], toast: Toast): QueuedToast[] {
+  const keptToasts = toast.onUndo ? toasts.filter(({ onUndo }) => onUndo) : [];
+  return [...keptToasts, { ...toast, id: (toasts.at(-1)?.id ?? 0) + 1 }];
+}
 
 export function ToastProvider({ children }: ToastProviderProps) {
   const overlays = usePaperOverlays().value;
   const { columnStyle } = useLayoutMetrics();
-  const [toast, setToast] = useState<(Toast & { id: number }) | null>(null);
+  const [toasts, setToasts] = useState<QueuedToast[]>([]);
+  const toast = toasts.at(-1);
   const [offsets, setOffsets] = useState<{ height: number }[]>([]);
 
   useAnnouncement(toast?.message);
 
   const controls = useMemo<ToastControls>(
     () => ({
-      showToast: (next) => setToast((previous) => ({ ...next, id: (previous?.id ?? 0) + 1 })),
-      hideToast: () => setToast(null),
+      showToast: (next) => setToasts((current) => pushToast(current, next)),
+      hideToast: () => setToasts([]),
       addBottomOffset(height) {
         const offset = { height };
         setOffsets((current) => [...current, offset]);
@@ -39,7 +48,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
   );
 
   function undoAction() {
-    setToast(null);
+    setToasts(toasts.slice(0, -1));
     toast?.onUndo?.();
   }
 
@@ -48,14 +57,14 @@ export function ToastProvider({ children }: ToastProviderProps) {
       {children}
       {/* Always mounted, so that it receives a keyboard that opened before the toast. */}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        {overlays !== null && toast !== null && (
+        {overlays !== null && toast !== undefined && (
           <View style={[styles.area, { marginBottom: offsets.at(-1)?.height }]}>
             <overlays.PaperSnackbar
               key={toast.id}
               visible
               role="status"
               duration={toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS}
-              onDismiss={() => setToast(null)}
+              onDismiss={() => setToasts([])}
               wrapperStyle={columnStyle}
               style={styles.snackbar}
               contentStyle={styles.content}

@@ -1,4 +1,4 @@
-import type { FocusEvent, KeyboardEvent } from 'react';
+import type { FocusEvent, KeyboardEvent, MouseEvent } from 'react';
 
 /** react-native-web handles the space key only for the button role. */
 export function getSpaceKeyProps(onPress: () => void): object {
@@ -24,4 +24,9 @@ export function getSelectOnFocusProps(onFocus: () => void): object {
       onFocus();
     },
   };
+}
+
+/** The browser counts repeated clicks itself. A key press has a count of 0. */
+export function isSecondTap(event: MouseEvent): boolean {
+  return event.detail > 1;
 }

@@ -5,15 +5,10 @@ import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Flex';
 import { Quantity } from '@/components/common/Quantity';
 import { strings } from '@/constants/i18n';
-import {
-  formatLongDate,
-  formatMeasurement,
-  formatNumber,
-  formatWeekday,
-} from '@/constants/i18n/format';
+import { formatLongDate, formatMeasurement, formatWeekday } from '@/constants/i18n/format';
 import { colors, PINNED_MAX_FONT_SCALE, radii, sizes, space } from '@/constants/theme';
 import type { JournalEntry } from '@/domain/journalEntry';
-import { CIRCUMFERENCE_KEYS } from '@/domain/measurements';
+import { CIRCUMFERENCE_KEYS, roundMeasurement } from '@/domain/measurements';
 import { convertFromMetric, UNITS, type UnitSystem } from '@/domain/units';
 
 type EntrySummaryProps = { entry: JournalEntry; unitSystem: UnitSystem };
@@ -55,7 +50,7 @@ export const EntrySummary = memo(function EntrySummary({ entry, unitSystem }: En
         {weightKg !== null && (
           <Quantity
             variant="subheading"
-            value={formatNumber(convertFromMetric(weightKg, unit))}
+            value={String(roundMeasurement(convertFromMetric(weightKg, unit)))}
             unit={unit}
             style={styles.weight}
           />

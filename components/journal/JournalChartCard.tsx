@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Disclaimer } from '@/components/calculators/Disclaimer';
-import { useTrendChartModule } from '@/components/charts/useTrendChartModule';
+import { TrendChart } from '@/components/charts/TrendChart';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
@@ -10,7 +9,6 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { strings } from '@/constants/i18n';
 import { formatLongDate } from '@/constants/i18n/format';
 import { formatMetric } from '@/constants/i18n/formatMetric';
-import { sizes } from '@/constants/theme';
 import { fromEpochDay } from '@/domain/dates';
 import type { JournalMetric } from '@/domain/journalMetrics';
 import {
@@ -28,7 +26,6 @@ import { useAppStore } from '@/store/useAppStore';
 import { ChartReading } from './ChartReading';
 
 export function JournalChartCard() {
-  const chartModule = useTrendChartModule().value;
   const entries = useAppStore(selectEntriesNewestFirst);
   const context = useAppStore(selectMetricContext);
   const [chosenMetric, setChosenMetric] = useState<JournalMetric>('weightKg');
@@ -55,7 +52,7 @@ export function JournalChartCard() {
   return (
     <Card>
       {metrics.length > 1 && (
-        <ChipRow radioGroupLabel={chart.metric}>
+        <ChipRow label={chart.metric}>
           {metrics.map((option) => (
             <Chip
               key={option}
@@ -72,21 +69,17 @@ export function JournalChartCard() {
         weeklyChange={weeklyChange}
         unitSystem={unitSystem}
       />
-      <View style={styles.chart}>
-        {chartModule && (
-          <chartModule.TrendChart
-            points={points}
-            selectedPoint={selectedPoint}
-            description={chart.description(
-              metricLabels[metric],
-              points.length,
-              describePoint(firstPoint),
-              describePoint(lastPoint),
-            )}
-            onSelectDay={setSelectedDay}
-          />
+      <TrendChart
+        points={points}
+        selectedPoint={selectedPoint}
+        description={chart.description(
+          metricLabels[metric],
+          points.length,
+          describePoint(firstPoint),
+          describePoint(lastPoint),
         )}
-      </View>
+        onSelectDay={setSelectedDay}
+      />
       <SegmentedControl
         label={chart.range}
         options={CHART_RANGES}
@@ -98,5 +91,3 @@ export function JournalChartCard() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: sizes.chartHeight } });

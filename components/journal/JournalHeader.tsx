@@ -2,15 +2,17 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/common/Button';
 import { Column } from '@/components/common/Flex';
+import { ResourceStatus } from '@/components/common/ResourceStatus';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { TabHeading } from '@/components/layout/TabHeading';
 import { strings } from '@/constants/i18n';
 
-import { JournalChartCard } from './JournalChartCard';
+import { useChartModule } from './useChartModule';
 
 type JournalHeaderProps = { entryCount: number };
 
 export function JournalHeader({ entryCount }: JournalHeaderProps) {
+  const chartModule = useChartModule();
   const { title, compare } = strings.journal;
   const compareButton = (
     <Button
@@ -23,7 +25,8 @@ export function JournalHeader({ entryCount }: JournalHeaderProps) {
   return (
     <Column gap="xs">
       <TabHeading title={title} action={compareButton} />
-      <JournalChartCard />
+      <ResourceStatus resource={chartModule} />
+      {chartModule.value && <chartModule.value.JournalChartCard />}
       {entryCount > 0 && <SectionHeading title={strings.journal.entryCount(entryCount)} />}
     </Column>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { FullScreenModal } from '@/components/layout/FullScreenModal';
-import { BarcodeScanner } from '@/components/scanner/BarcodeScanner';
+import { LazyBarcodeScanner } from '@/components/scanner/LazyBarcodeScanner';
 import { strings } from '@/constants/i18n';
 import { createSelection, type FoodSelection, type Product } from '@/domain/food';
 import {
@@ -83,7 +83,7 @@ export function FoodPicker({ title, onPick, onClose }: FoodPickerProps) {
           onScan={() => setStep({ name: 'scan' })}
         />
       )}
-      {step.name === 'scan' && <BarcodeScanner handlers={handlers} />}
+      {step.name === 'scan' && <LazyBarcodeScanner handlers={handlers} />}
       {step.name === 'form' && (
         <FoodPickerForm
           template={step.template}

@@ -23,6 +23,7 @@ type LabelFieldsProps = {
   input: ProductInput;
   label: LabelResult;
   unconfirmedValues: readonly Nutrient[];
+  onChangeBasis: (labelBasis: ProductInput['labelBasis']) => void;
 };
 
 const FIELD_ROWS = [
@@ -31,8 +32,13 @@ const FIELD_ROWS = [
   ['fibre', 'sugar'],
 ] as const;
 
-export function LabelFields({ control, input, label, unconfirmedValues }: LabelFieldsProps) {
-  const setLabelBasis = useController({ control, name: 'labelBasis' }).field.onChange;
+export function LabelFields({
+  control,
+  input,
+  label,
+  unconfirmedValues,
+  onChangeBasis,
+}: LabelFieldsProps) {
   const setCappedNutrients = useController({ control, name: 'cappedNutrients' }).field.onChange;
   const text = strings.products.form;
   const { gramUnit, labels } = strings.nutrients;
@@ -49,7 +55,7 @@ export function LabelFields({ control, input, label, unconfirmedValues }: LabelF
         options={LABEL_BASES}
         optionLabels={text.labelBases}
         value={input.labelBasis}
-        onChange={setLabelBasis}
+        onChange={onChangeBasis}
       />
       {input.labelBasis === 'perServing' && (
         <FormTextField

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { strings } from '@/constants/i18n';
-import { formatNumber, formatNutrient } from '@/constants/i18n/format';
+import { formatNutrient } from '@/constants/i18n/format';
 import type { ColorName } from '@/constants/theme';
 import { MACROS, type Macro } from '@/domain/nutrients';
 
@@ -13,7 +13,7 @@ const INITIAL_COLORS: Record<Macro, ColorName> = {
   carbs: 'carbsLight',
   fat: 'fat',
 };
-const EM_SPACE = '\u2003';
+const EN_SPACE = '\u2002';
 const NO_BREAK_SPACE = '\u00A0';
 
 export function describeMacros(grams: Record<Macro, number>): string {
@@ -27,11 +27,11 @@ export function MacroRow({ grams }: MacroRowProps) {
     <AppText variant="caption" color="textSoft">
       {MACROS.map((macro, index) => (
         <Fragment key={macro}>
-          {index > 0 && EM_SPACE}
+          {index > 0 && EN_SPACE}
           <AppText variant="captionBold" color={INITIAL_COLORS[macro]}>
             {strings.nutrients.initials[macro]}
           </AppText>
-          {NO_BREAK_SPACE + formatNumber(grams[macro])}
+          {` ${formatNutrient(macro, grams[macro])}`.replaceAll(' ', NO_BREAK_SPACE)}
         </Fragment>
       ))}
     </AppText>

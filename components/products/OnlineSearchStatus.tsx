@@ -1,4 +1,5 @@
 import { ActionRow } from '@/components/common/ActionRow';
+import { Button } from '@/components/common/Button';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Notice } from '@/components/common/Notice';
 import { strings } from '@/constants/i18n';
@@ -39,5 +40,16 @@ export function OnlineSearchStatus({
   }
   if (products.length > 0) return <DataCredit source="online" />;
   if (isLocalResultEmpty) return <NoMatches query={query} onAddManually={onAddManually} />;
-  return status === 'success' ? <Notice icon="globe-outline" message={text.noMatches} /> : null;
+  if (status !== 'success') return null;
+
+  const name = query.trim();
+  return (
+    <Notice icon="globe-outline" message={text.noMatches}>
+      <Button
+        label={strings.products.noMatches.action(name)}
+        variant="secondary"
+        onPress={() => onAddManually({ name })}
+      />
+    </Notice>
+  );
 }

@@ -98,7 +98,7 @@ export function ProductBrowser() {
   ) : (
     savedProducts.length === 0 && (
       <EmptyState icon="nutrition-outline" title={text.empty.title} message={text.empty.message}>
-        <Button label={text.empty.action} variant="text" onPress={showBasicFoods} />
+        <Button label={text.empty.action} variant="secondary" onPress={showBasicFoods} />
       </EmptyState>
     )
   );

@@ -33,18 +33,25 @@ function getBarcodeError(barcode: string, productId: string): string | undefined
 }
 
 export function ProductFields({
-  form: { control, template, pendingConfirmation },
+  form: { control, template, isPrefilled, pendingConfirmation, setLabelBasis },
 }: ProductFieldsProps) {
   // useWatch types every field as optional, but each has a default value.
   const input = useWatch({ control }) as ProductInput;
   const label = parseLabel(input);
   const unconfirmedValues = listUnconfirmedValues(template, input);
 
+  const summaryCard = (
+    <Card title={input.name.trim() || strings.products.unnamed} subtitle={text.summaryCaption}>
+      <MacroBreakdown amounts={label.nutrients && calculateAmounts(label.nutrients, 100)} />
+    </Card>
+  );
+
   return (
     <ScrollContent>
       {unconfirmedValues.length > 0 && (
         <Notice tone="caution" message={text.incomplete(unconfirmedValues)} />
       )}
+      {isPrefilled && summaryCard}
       <Card>
         <FormTextField control={control} name="name" label={text.name} getError={getNameError} />
         <FormTextField
@@ -60,12 +67,9 @@ export function ProductFields({
         input={input}
         label={label}
         unconfirmedValues={unconfirmedValues}
+        onChangeBasis={setLabelBasis}
       />
-      {label.nutrients && (
-        <Card title={text.summaryTitle}>
-          <MacroBreakdown amounts={calculateAmounts(label.nutrients, 100)} />
-        </Card>
-      )}
+      {!isPrefilled && label.nutrients && summaryCard}
       <Card>
         <FormTextField
           control={control}
@@ -80,9 +84,9 @@ export function ProductFields({
       {template.source !== 'manual' && <DataCredit source={template.source} />}
       {pendingConfirmation && (
         <ConfirmDialog
-          title={text.confirmTitle}
-          message={text.confirmMessage(pendingConfirmation.missingValues)}
-          confirmLabel={text.confirmAction}
+          {...(pendingConfirmation.missingValues.length > 0
+            ? text.confirmMissing(pendingConfirmation.missingValues)
+            : text.confirmSave)}
           onConfirm={pendingConfirmation.onConfirm}
           onCancel={pendingConfirmation.onCancel}
         />

@@ -28,14 +28,13 @@ export function ProductScreen({ template }: ProductScreenProps) {
   const [isDeleting, setIsDeleting] = useState(false);
   const text = strings.products.form;
 
-  // Substitute reads stored or built-in values, so anything else is validated and saved first.
+  // Substitute reads stored or built-in values, so anything else must be saved first.
   function substituteProduct() {
     if (!form.isDirty && isStored) openSubstitute({ product: id });
     else if (!form.isDirty && usdaNumber) openSubstitute({ usda: usdaNumber });
-    else void form.submitProduct(() => openSubstitute({ product: id }));
+    else void form.submitProduct(() => openSubstitute({ product: id }), { asksFirst: true });
   }
 
-  const canSubstitute = template.kcal100 !== undefined;
   return (
     <FormScreen
       title={isStored ? text.storedTitle : text.titles[source]}
@@ -55,7 +54,9 @@ export function ProductScreen({ template }: ProductScreenProps) {
       <BottomBar>
         <ButtonPair
           secondary={
-            canSubstitute ? { label: strings.substitute.title, onPress: substituteProduct } : null
+            form.isPrefilled
+              ? { label: strings.substitute.title, onPress: substituteProduct }
+              : null
           }
           primary={{
             label: strings.common.save,

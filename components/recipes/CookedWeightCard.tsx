@@ -8,8 +8,7 @@ import { MacroRow } from '@/components/products/MacroRow';
 import { strings } from '@/constants/i18n';
 import { getOptionalNumberError } from '@/constants/i18n/fieldMessages';
 import { formatNumber } from '@/constants/i18n/format';
-import { NUMBER_RULES } from '@/domain/numberRules';
-import type { DraftSummary } from '@/domain/recipeDraft';
+import { getCookedWeightRule, type DraftSummary } from '@/domain/recipeDraft';
 import { useFocusRequest } from '@/hooks/useFocusRequest';
 import type { RecipeEditor } from '@/hooks/useRecipeEditor';
 
@@ -32,11 +31,7 @@ export function CookedWeightCard({ editor, summary }: CookedWeightCardProps) {
         unit={gramUnit}
         isNumeric
         value={draft.cookedWeightText}
-        error={getOptionalNumberError(
-          draft.cookedWeightText,
-          NUMBER_RULES.cookedWeightGrams,
-          gramUnit,
-        )}
+        error={getOptionalNumberError(draft.cookedWeightText, getCookedWeightRule(draft), gramUnit)}
         submitCount={submitCount}
         onChangeText={(cookedWeightText) =>
           setFields({ cookedWeightText, isCookedWeightConfirmed: true })

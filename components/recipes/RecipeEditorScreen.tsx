@@ -48,7 +48,15 @@ export function RecipeEditorScreen({ recipeId }: RecipeEditorScreenProps) {
     <FormScreen
       title={recipe ? text.editTitle : text.newRecipe}
       exitGuard={exitGuard}
-      headerAction={recipe && <StoredRecipeActions recipe={recipe} exitGuard={exitGuard} />}
+      headerAction={
+        recipe && (
+          <StoredRecipeActions
+            recipe={recipe}
+            onDuplicate={editor.submitCopy}
+            onDeleted={exitGuard.exitWithoutAsking}
+          />
+        )
+      }
       onDiscard={editor.discardDraft}
     >
       <ScrollContent>

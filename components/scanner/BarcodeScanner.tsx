@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { LoadingState } from '@/components/common/LoadingState';
 import { TextField } from '@/components/common/TextField';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { PinnedBar } from '@/components/layout/PinnedBar';
@@ -11,18 +10,14 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import type { FoodHandlers } from '@/components/products/foodHandlers';
 import { strings } from '@/constants/i18n';
 import { isScannableBarcode } from '@/domain/barcode';
-import { createLazyResourceHook } from '@/hooks/createLazyResourceHook';
 import { useBarcodeLookup } from '@/hooks/useBarcodeLookup';
 
 import { BarcodeLookupStatus } from './BarcodeLookupStatus';
-import { CameraMessage } from './CameraMessage';
+import { CameraPanel } from './CameraPanel';
 
-type BarcodeScannerProps = { handlers: Omit<FoodHandlers, 'onPickBasic'> };
-
-const useCameraModule = createLazyResourceHook(() => import('./CameraPanel'));
+export type BarcodeScannerProps = { handlers: Omit<FoodHandlers, 'onPickBasic'> };
 
 export function BarcodeScanner({ handlers }: BarcodeScannerProps) {
-  const { value: camera, hasFailed } = useCameraModule();
   const { state, lookUpBarcode } = useBarcodeLookup(handlers);
   const [barcodeText, setBarcodeText] = useState('');
   const [submitCount, setSubmitCount] = useState(0);
@@ -56,13 +51,7 @@ export function BarcodeScanner({ handlers }: BarcodeScannerProps) {
         </PinnedBar>
       )}
       <ScrollContent>
-        {camera && <camera.CameraPanel onScan={submitScannedCode} />}
-        {!camera &&
-          (hasFailed ? (
-            <CameraMessage status="unavailable" />
-          ) : (
-            <LoadingState label={scanner.starting} />
-          ))}
+        <CameraPanel onScan={submitScannedCode} />
         <Card>
           <TextField
             label={form.barcode}

@@ -10,8 +10,10 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { FoodPicker } from '@/components/products/FoodPicker';
 import { SelectionCredits } from '@/components/products/SelectionCredits';
 import { strings } from '@/constants/i18n';
+import { sizes } from '@/constants/theme';
 import type { FoodSelection } from '@/domain/food';
 import type { FoodPair } from '@/domain/substitution';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { useScrollReset } from '@/hooks/useScrollReset';
 import type { SwapForm } from '@/hooks/useSwapForm';
 
@@ -33,6 +35,7 @@ type SubstituteScreenProps = {
 export function SubstituteScreen({ form, parentHref, footer, children }: SubstituteScreenProps) {
   const [pickerSide, setPickerSide] = useState<keyof FoodPair | null>(null);
   const { scrollRef, scrollToTop } = useScrollReset();
+  const { isCompact } = useLayoutMetrics();
   const { original, replacement, grams, basis } = form;
 
   function selectFood(side: keyof FoodPair, selection: FoodSelection) {
@@ -45,7 +48,7 @@ export function SubstituteScreen({ form, parentHref, footer, children }: Substit
   return (
     <InnerScreen title={strings.substitute.title} parentHref={parentHref}>
       <PinnedBar>
-        <ResultCard>
+        <ResultCard minHeight={isCompact ? sizes.resultCard : sizes.tallResultCard}>
           <SwapSummary form={form} />
         </ResultCard>
       </PinnedBar>
@@ -81,7 +84,7 @@ export function SubstituteScreen({ form, parentHref, footer, children }: Substit
       {footer}
       {pickerSide && (
         <FoodPicker
-          title={strings.substitute.sides[pickerSide]}
+          title={strings.substitute.pickerTitles[pickerSide]}
           onPick={(selection) => selectFood(pickerSide, selection)}
           onClose={() => setPickerSide(null)}
         />

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Column, Row } from '@/components/common/Flex';
@@ -5,6 +7,7 @@ import { Quantity } from '@/components/common/Quantity';
 import { ResultMessage } from '@/components/common/ResultMessage';
 import { strings } from '@/constants/i18n';
 import { formatGrouped } from '@/constants/i18n/format';
+import { space } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
 import { findBasisError } from '@/domain/substitution';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -62,9 +65,14 @@ export function SwapSummary({ form }: SwapSummaryProps) {
           <Badge label={text.sameBasis(basis)} tone="accent" />
         )}
       </Row>
-      <AppText color="textSoft" numberOfLines={1}>
+      <AppText variant="label" numberOfLines={1}>
         {pair.replacement.name}
+      </AppText>
+      <AppText variant="caption" color="textSoft" numberOfLines={1} style={styles.original}>
+        {text.insteadOf(pair.original.name)}
       </AppText>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ original: { paddingBottom: space.xxs } });

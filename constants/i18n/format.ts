@@ -1,5 +1,9 @@
 import type { IsoDate } from '@/domain/dates';
-import { getMeasurementUnit, type JournalMeasurementKey } from '@/domain/measurements';
+import {
+  getMeasurementUnit,
+  roundMeasurement,
+  type JournalMeasurementKey,
+} from '@/domain/measurements';
 import type { Nutrient } from '@/domain/nutrients';
 import { roundTo } from '@/domain/rounding';
 import { roundNutrient } from '@/domain/swapComparison';
@@ -47,7 +51,8 @@ export function getNutrientUnit(nutrient: Nutrient): string {
 
 export function formatNutrient(nutrient: Nutrient, amount: number | null): string {
   if (amount === null) return UNKNOWN_VALUE;
-  return `${roundNutrient(nutrient, amount)} ${getNutrientUnit(nutrient)}`;
+  const rounded = roundNutrient(nutrient, amount);
+  return nutrient === 'kcal' ? `${rounded} kcal` : formatGrams(rounded);
 }
 
 export function formatNutrientDifference(nutrient: Nutrient, difference: number | null): string {
@@ -61,7 +66,7 @@ export function formatMeasurement(
   unitSystem: UnitSystem,
 ): string {
   const unit = getMeasurementUnit(key, unitSystem);
-  return `${formatNumber(convertFromMetric(metricValue, unit))} ${unit}`;
+  return `${roundMeasurement(convertFromMetric(metricValue, unit))} ${unit}`;
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

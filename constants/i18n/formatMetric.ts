@@ -4,15 +4,18 @@ import {
   getMetricUnit,
   type JournalMetric,
 } from '@/domain/journalMetrics';
+import { roundMeasurement } from '@/domain/measurements';
 import type { UnitSystem } from '@/domain/units';
 
 import { journal } from './en/journal';
-import { formatFixed, formatNumber, formatSigned, UNKNOWN_VALUE } from './format';
+import { formatFixed, formatSigned, UNKNOWN_VALUE } from './format';
 
 /** A calculated metric keeps its trailing zeros, as on its calculator. */
 export function formatMetricNumber(metric: JournalMetric, value: number): string {
   const isDerived = DERIVED_METRICS.some((derivedMetric) => derivedMetric === metric);
-  return isDerived ? formatFixed(value, getMetricDecimalCount(metric)) : formatNumber(value);
+  return isDerived
+    ? formatFixed(value, getMetricDecimalCount(metric))
+    : String(roundMeasurement(value));
 }
 
 /** `value` is in display units. */

@@ -126,3 +126,8 @@ export function readStoredRecords(page, collectionName) {
     `tapespoon/${collectionName}`,
   );
 }
+
+/** Not awaited, because page.goBack() never resolves when the app cancels the navigation. */
+export function pressBrowserBack(page) {
+  page.goBack().catch(() => {});
+}

@@ -7,6 +7,7 @@ import {
   getRadio,
   getVisibleText,
   openApp,
+  pressBrowserBack,
   pressDialogButton,
   readStoredRecords,
   swipeLeft,
@@ -66,8 +67,7 @@ test("the browser's back button asks before discarding an entry", async ({ page 
   await openApp(page, '/journal');
   await getButton(page, 'New entry').click();
   await fillFields(page, { Weight: '80' });
-  // The navigation is cancelled, so page.goBack() never resolves.
-page.goBack().catch(() => {});
+  pressBrowserBack(page);
   await pressDialogButton(page, 'Keep editing');
   await expect(getField(page, 'Weight')).toHaveValue('80');
 });

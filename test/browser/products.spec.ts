@@ -119,3 +119,20 @@ test('"No matches" leads to the form with the typed text as its name', async ({ 
   await getButton(page, 'Add “').click();
   await expect(getField(page, 'Name')).toHaveValue(name);
 });
+
+test('Substitute asks before saving an edit', async ({ page }) => {
+  await openApp(page, '/products/new?usda=01001');
+  await fillFields(page, { Energy: '700' });
+  await getButton(page, 'Substitute').click();
+
+  await expect(getVisibleText(page, 'Save this product first?')).toBeVisible();
+  expect(await readStoredRecords(page, 'products')).toEqual([]);
+});
+
+test('typed text is still guarded after switching to per serving', async ({ page }) => {
+  await openApp(page, '/products/new');
+  await fillFields(page, { Name: 'Cereal' });
+  await getRadio(page, 'Per serving').click();
+  await getButton(page, 'Back').click();
+  await expect(getVisibleText(page, 'Discard your changes?')).toBeVisible();
+});

@@ -139,11 +139,18 @@ test('an edited product changes the recipe only after "Refresh values"', async (
   await expect(page.getByTestId('totals')).toContainText('977 kcal');
 });
 
-test('Duplicate opens a saved copy', async ({ page }) => {
+test('a double tap on Remove takes one row', async ({ page }) => {
   await openRecipe(page);
+  await getButton(page, 'Remove House potato').dblclick({ delay: 60 });
+  await expect(page.getByRole('listitem')).toHaveText([/^House oil/]);
+});
+
+test('Duplicate opens a saved copy of what is on screen', async ({ page }) => {
+  await openRecipe(page);
+  await fillFields(page, { Name: 'Wedges' });
   await getButton(page, 'Duplicate').click();
 
-  await expect(getField(page, 'Name')).toHaveValue('Roast (copy)');
+  await expect(getField(page, 'Name')).toHaveValue('Wedges (copy)');
   expect(await readStoredRecords(page, 'recipes')).toHaveLength(2);
 });
 

@@ -9,6 +9,7 @@ import {
   openApp,
   openTab,
   pickFood,
+  pressBrowserBack,
   pressDialogButton,
   readStoredRecords,
   test,
@@ -21,8 +22,8 @@ test('a fresh install swaps rice for potatoes offline and saves nothing', async 
   context,
 }) => {
   const catalogResponse = page.waitForResponse(/catalog-/);
-await openApp(page, '/');
-await (await catalogResponse).finished();
+  await openApp(page, '/');
+  await (await catalogResponse).finished();
   await context.setOffline(true);
   await openTab(page, 'Products');
   await getButton(page, 'Substitute').click();
@@ -144,4 +145,15 @@ test('an incomplete online product is used only after it is confirmed', async ({
 
   await pressDialogButton(page, 'Confirm');
   await expect(page.getByTestId('result')).toContainText('167 g');
+});
+
+test("the browser's back button closes only the picker", async ({ page }) => {
+  await openApp(page, '/products');
+  await getButton(page, 'Substitute').click();
+  await fillFields(page, { Amount: '250' });
+  await getButton(page, 'Original').click();
+  pressBrowserBack(page);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getField(page, 'Amount')).toHaveValue('250');
 });

@@ -19,7 +19,7 @@ describe('body fat', () => {
   test('drops the result as soon as an input becomes invalid', async () => {
     await renderBodyFat({ Neck: '38', Waist: '85' });
     await fillFields({ Waist: '85x' });
-    expect(screen.getByTestId('result')).toHaveTextContent(/Add your waist to see the result\.$/);
+    expect(screen.getByTestId('result')).toHaveTextContent(/check your waist to see the result\.$/);
   });
 
   test('shows a field error only after the field is left', async () => {

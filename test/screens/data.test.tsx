@@ -7,7 +7,7 @@ import { useAppStore } from '@/store/useAppStore';
 
 import backup from '../fixtures/backup-v1.json';
 import { fakeAsyncStorage, storedItems } from '../support/fakeAsyncStorage';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 const BACKUP_RECORD_COUNT = 6;
 
@@ -40,23 +40,18 @@ jest.mock('expo-file-system', () => {
 
 beforeEach(() => mockFiles.clear());
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function chooseFile(buttonName, text) {
   const uri = 'file:///cache/DocumentPicker/copy';
   mockFiles.set(uri, text);
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'file' }] });
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 }
 
 test('Back up shares every record as a JSON file', async () => {
   let sharedText;
   shareAsync.mockImplementationOnce(async (uri) => (sharedText = mockFiles.get(uri)));
   await renderApp('/profile', backup);
-  await pressButton(/^Back up/);
+  await pressControl('Back up');
 
   expect(JSON.parse(sharedText)).toEqual({ ...backup, createdAt: expect.any(String) });
   expect(screen.getByText(/^Last backup/)).toBeOnTheScreen();
@@ -65,14 +60,14 @@ test('Back up shares every record as a JSON file', async () => {
 test('a double tap on Back up opens one share sheet', async () => {
   await renderApp('/profile', backup);
   fireEvent.press(screen.getByRole('button', { name: /^Back up/ }));
-  await pressButton(/^Back up/);
+  await pressControl('Back up');
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a failed share is reported and does not count as a backup', async () => {
   shareAsync.mockRejectedValueOnce(new Error('No space left on device'));
   await renderApp('/profile', backup);
-  await pressButton(/^Back up/);
+  await pressControl('Back up');
 
   expect(screen.getByText('The file could not be made')).toBeOnTheScreen();
   expect(useAppStore.getState().usage.lastBackupAt).toBeNull();
@@ -80,7 +75,7 @@ test('a failed share is reported and does not count as a backup', async () => {
 
 test('a shared file is deleted at once on iOS and after ten minutes on Android', async () => {
   await renderApp('/profile', backup);
-  await pressButton(/^Export journal/);
+  await pressControl('Export journal');
   expect(shareAsync).toHaveBeenCalledTimes(1);
   expect(mockFiles.size).toBe(Platform.OS === 'android' ? 1 : 0);
 
@@ -90,10 +85,10 @@ test('a shared file is deleted at once on iOS and after ten minutes on Android',
 
 test('erasing deletes a shared file at once', async () => {
   await renderApp('/profile', backup);
-  await pressButton(/^Back up/);
-  await pressButton(/^Erase all data/);
-  fireEvent.press(screen.getByRole('checkbox'));
-  await pressButton('Erase everything');
+  await pressControl('Back up');
+  await pressControl('Erase all data');
+  await pressControl('', 'checkbox');
+  await pressControl('Erase everything');
   expect(mockFiles.size).toBe(0);
 });
 
@@ -103,20 +98,20 @@ test('a restore that is interrupted is completed by a second one', async () => {
     pairs.slice(0, 2).forEach(([key, value]) => storedItems.set(key, value));
     throw new Error('Process killed');
   });
-  await chooseFile(/^Restore/, JSON.stringify(backup));
-  await pressButton('Restore backup');
+  await chooseFile('Restore', JSON.stringify(backup));
+  await pressControl('Restore backup');
   expect(storedItems.size).toBe(2);
 
   await act(() => useAppStore.getState().loadData());
-  await chooseFile(/^Restore/, JSON.stringify(backup));
-  await pressButton('Restore backup');
+  await chooseFile('Restore', JSON.stringify(backup));
+  await pressControl('Restore backup');
   expect(storedItems.size).toBe(BACKUP_RECORD_COUNT);
 });
 
 test('a picked CSV file is imported and its copy is deleted', async () => {
   await renderApp('/journal/import');
   await chooseFile('Choose file', '\uFEFFDate;Weight (kg);Note\n20.05.2025;71,5;Café');
-  await pressButton('Import 1 entry');
+  await pressControl('Import 1 entry');
 
   expect(Object.values(useAppStore.getState().entries)).toMatchObject([
     { date: '2025-05-20', weightKg: 71.5, note: 'Café' },
@@ -136,6 +131,6 @@ test('cancelling the picker keeps the preview', async () => {
   await renderApp('/journal/import');
   await chooseFile('Choose file', 'Date,Weight (kg)\n2025-05-20,71');
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
-  await pressButton('Choose file');
+  await pressControl('Choose file');
   expect(screen.getByRole('button', { name: 'Import 1 entry' })).toBeEnabled();
 });

@@ -52,3 +52,18 @@ test('Undo onto a date taken meanwhile keeps the note within its limit', async (
     { weightKg: 80, waistCm: 90, note: `${'b'.repeat(1500)}\n${'a'.repeat(498)}…` },
   ]);
 });
+
+test('two deletions are undone in turn', async () => {
+  await renderApp('/journal', { entries });
+  for (const name of ['1 March', 'Delete entry', '15 March', 'Delete entry', 'Undo', 'Undo'])
+    await pressControl(name);
+  expect(screen.getAllByTestId(/^entry-/)).toHaveLength(2);
+});
+
+test('the second tap of a double tap on Save does not open a new entry', async () => {
+  const app = await renderApp('/journal', { entries });
+  await pressControl('1 March');
+  await pressControl('Save entry');
+  fireEvent.press(screen.getByRole('button', { name: 'New entry' }));
+  expect(app.getPathname()).toBe('/journal');
+});

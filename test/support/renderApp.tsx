@@ -8,6 +8,9 @@ import { useAppStore } from '@/store/useAppStore';
 import { storedItems } from './fakeAsyncStorage';
 import { createStubFoodSource } from './stubFoodSource';
 
+// Longer than a double tap.
+const PRESS_INTERVAL_MS = 350;
+
 /** Runs pending promises and `durationMs` of fake timers. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -46,6 +49,7 @@ export async function fillFields(textsByLabel) {
 
 /** Presses the last match, which is the topmost one when a dialog is open. */
 export async function pressControl(name, role = 'button') {
+  await advanceTime(PRESS_INTERVAL_MS);
   fireEvent.press(screen.getAllByRole(role, { name: createPrefixPattern(name) }).at(-1));
   await advanceTime();
 }

@@ -70,6 +70,13 @@ describe('WHR', () => {
   ])('sex %p with %p / %p is %p, %p', (sex, waistCm, hipCm, ratio, category) => {
     expect(estimateWhr({ sex, waistCm, hipCm })).toEqual({ ratio, category });
   });
+
+  test.each([
+    [34, 100],
+    [86, 40],
+  ])('%p / %p mixes units and has no result', (waistCm, hipCm) => {
+    expect(estimateWhr({ sex: 'male', waistCm, hipCm })).toBeNull();
+  });
 });
 
 describe('calories', () => {

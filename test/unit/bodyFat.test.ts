@@ -38,6 +38,7 @@ test.each([
   [['female', 170, 32, 52, 78], 'resultTooLow'],
   [['male', 180, 17, 50], 'neckTooSmall'],
   [['male', 180, 22.9, 85], 'neckTooSmall'],
+  [['male', 180, 38 * 2.54, 85 * 2.54], 'neckTooLarge'],
   [['male', 150, 30, 250], 'resultTooHigh'],
 ])('%j is rejected as %s without a number', (tape, error) => {
   expect(estimateFromTape(...tape)).toEqual({ status: 'invalid', error });

@@ -3,6 +3,7 @@ import {
   createProductInput,
   createProductWithoutReview,
   listUnconfirmedValues,
+  switchLabelBasis,
 } from '@/domain/productInput';
 
 import { buildProduct } from '../support/builders';
@@ -100,5 +101,23 @@ describe('online products', () => {
     const incompleteTemplate = { ...template, missingValues: ['protein', 'fat'] };
     const input = { ...createProductInput(incompleteTemplate), protein: '4' };
     expect(listUnconfirmedValues(incompleteTemplate, input)).toEqual(['fat']);
+  });
+});
+
+describe('switching to per serving', () => {
+  const template = buildProduct({ kcal100: 77 });
+  const input = { ...createProductInput(template), protein: '4' };
+
+  test('clears a stored value and keeps a typed one', () => {
+    expect(switchLabelBasis(template, input, 'perServing')).toMatchObject({
+      kcal: '',
+      protein: '4',
+    });
+  });
+
+  test('and back restores the stored value', () => {
+    expect(
+      switchLabelBasis(template, switchLabelBasis(template, input, 'perServing'), 'per100g'),
+    ).toEqual(input);
   });
 });

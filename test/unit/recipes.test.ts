@@ -77,6 +77,15 @@ describe('cooked weight', () => {
     expect(summarizeDraft(draft).per100gCooked.kcal).toBeCloseTo(946.8 / 6);
   });
 
+  // 946.8 kcal at no more than 900 kcal per 100 g weigh at least 105.2 g.
+  test.each([
+    ['1.6', 'cookedWeightText'],
+    ['105', 'cookedWeightText'],
+    ['106', null],
+  ])('%s g has the invalid field %p', (cookedWeightText, expected) => {
+    expect(findInvalidField({ ...draft, cookedWeightText })).toBe(expected);
+  });
+
   test('gives the grams per serving', () => {
     expect(summarizeDraft(draft).cookedGramsPerServing).toBe(150);
   });

@@ -10,13 +10,14 @@ const LENGTH_UNIT_NAMES: Record<UnitSystem, string> = { metric: 'centimetres', i
 export const bodyFat = {
   title: 'Body fat',
   description: 'From a tape, by the US Navy method',
-  errorTitle: 'Check measurements',
   errors: {
     waistNotAboveNeck: () => 'The waist must be larger than the neck. Are the two swapped?',
     neckTooSmall: (unitSystem) =>
       unitSystem === 'metric'
         ? 'That neck is very small. Did you type inches instead of centimetres?'
         : 'That neck is very small. Measure all the way around it.',
+    neckTooLarge: (unitSystem) =>
+      `That neck is very large. Check that it is in ${LENGTH_UNIT_NAMES[unitSystem]}.`,
     resultTooLow: (unitSystem) =>
       `These give less fat than a body can have. Check the tape positions, and that each is in ${LENGTH_UNIT_NAMES[unitSystem]}.`,
     resultTooHigh: (unitSystem) =>

@@ -20,7 +20,10 @@ export const calculators = {
   fromProfile: 'from profile',
   fromToday: 'from today',
   fromDate: (date: string) => `from ${date}`,
-  prompt: (inputNames: string[]) => `Add your ${formatList(inputNames)} to see the result.`,
+  errorTitle: 'Check measurements',
+  invalidPrompt: (inputNames: string[]) =>
+    `Finish or check your ${formatList(inputNames)} to see the result.`,
+  missingPrompt: (inputNames: string[]) => `Add your ${formatList(inputNames)} to see the result.`,
   inputNames: {
     sex: 'sex',
     ageYears: 'age',
@@ -77,8 +80,8 @@ export const calculators = {
     description: 'How much to eat in a day',
     resultLabel: 'Daily target',
     unit: 'kcal',
-    bmr: 'BMR',
-    tdee: 'TDEE',
+    labels: { bmr: 'At rest (BMR)', tdee: 'Active (TDEE)' },
+    shortLabels: { bmr: 'BMR', tdee: 'TDEE' },
     goals: { lose: 'To lose', maintain: 'To maintain', gain: 'To gain' } satisfies Record<
       Goal,
       string
@@ -86,7 +89,8 @@ export const calculators = {
     floorLabel: 'Safe minimum',
     explanation:
       'BMR is what your body uses at rest. TDEE adds your daily activity: eat that much and your weight holds steady.',
-    dailyBalance: 'Against TDEE',
+    dailyDeficit: 'Daily deficit',
+    dailySurplus: 'Daily surplus',
     weeklyChange: 'Roughly, a week',
     weeklyChangeNote: 'A rough guide, at 7,700 kcal a kilogram. The pace slows over time.',
     floor: describeFloor,
@@ -107,6 +111,7 @@ export const calculators = {
       WhrCategory,
       string
     >,
+    implausible: 'The two are too far apart. Are both in the same unit?',
     sexRequired: 'Choose your sex to see the risk',
     scaleTitle: 'Where you are',
     limit: (sex: Sex, ratio: string) => `For ${SEX_GROUPS[sex]}, the risk rises above ${ratio}`,

@@ -32,7 +32,7 @@ export const journal = {
       string
     >,
     trend: (value: string) => `Trend ${value}`,
-    weeklyChange: (change: string) => `${change} a week`,
+    weeklyChange: (change: string) => `${change} / week`,
     reading: (value: string, date: string) => `${value} on ${date}`,
     description: (label: string, count: number, first: string, last: string) =>
       `Chart of ${label.toLowerCase()}, ${formatCount(count, 'reading')}, from ${first} to ${last}`,
@@ -67,8 +67,13 @@ export const journal = {
     dayCount: (count: number) => `${formatCount(count, 'day')} between`,
     tapeBadge: 'Tape',
     selectTapeEntries: 'First and latest with tape',
+    weightChange: (difference: number, unit: string) =>
+      difference === 0
+        ? 'The same weight'
+        : `${Math.abs(difference)} ${unit} ${difference < 0 ? 'lighter' : 'heavier'}`,
+    dateSpan: (earlier: string, later: string) => `${earlier} → ${later}`,
     measuredTitle: 'Measured',
-    derivedTitle: 'Worked out',
+    derivedTitle: 'Calculated',
     derivedHint: 'BMI and body fat need the height and sex in your profile.',
     towardGoal: 'Toward your goal',
     percentagePoints: 'pts',

@@ -34,8 +34,7 @@ export const products = {
   portion: (label: string, grams: string) => `${label}, ${grams}`,
   empty: {
     title: 'No products yet',
-    message:
-      'Search, scan a barcode or type in a label. Thousands of basic foods are already built in.',
+    message: 'Scan or type in a label, or start with the built-in foods.',
     action: 'Browse basic foods',
   },
   noMatches: {
@@ -76,7 +75,7 @@ export const products = {
     >,
     servingSize: 'Serving size',
     valueRequired: 'Enter a number, or 0 for none',
-    summaryTitle: 'In 100 g',
+    summaryCaption: 'In 100 g',
     aboveLimit: (value: string, limit: string) =>
       `That is ${value} per 100 g. The most is ${limit}.`,
     limitOffer: 'Labels round their numbers, which can push a value just past its limit.',
@@ -89,10 +88,17 @@ export const products = {
       sugarAboveCarbs: 'Sugar is part of carbohydrate, so it should not be the larger of the two.',
     } satisfies Record<ValueWarning, string>,
     incomplete: (bases: Basis[]) =>
-      `This product lists no ${listValueNames(bases)} per 100 g. Check the label, and correct each 0 below.`,
-    confirmTitle: 'Confirm the missing values',
-    confirmMessage: (bases: Basis[]) => `No ${listValueNames(bases)} was listed. Is 0 right?`,
-    confirmAction: 'Confirm values',
+      `Not listed per 100 g: ${listValueNames(bases)}. Check the label, and correct each 0 below.`,
+    confirmMissing: (bases: Basis[]) => ({
+      title: 'Confirm the missing values',
+      message: `Not listed, and saved as 0 unless you correct it: ${listValueNames(bases)}.`,
+      confirmLabel: 'Confirm values',
+    }),
+    confirmSave: {
+      title: 'Save this product first?',
+      message: 'A swap uses saved values.',
+      confirmLabel: 'Save and continue',
+    },
     saveAndUse: 'Save and use',
     saved: 'Product saved',
     delete: 'Delete product',

@@ -21,6 +21,8 @@ function describeDifference({ nutrient, difference }: NutrientDifference): strin
 export const substitute = {
   title: 'Substitute',
   sides: { original: 'Original', replacement: 'Replacement' },
+  pickerTitles: { original: 'Food to replace', replacement: 'Replace it with' },
+  insteadOf: (name: string) => `instead of ${name}`,
   chooseFood: 'Choose a food',
   amount: 'Amount',
   rowAmount: (grams: number) => `${formatGrams(grams)} in the recipe. Swap all of it, or part.`,

@@ -1,15 +1,15 @@
 import { TIERS, type Tier } from '@/services/basicFoods/tableRow';
 
-/** The names of the most used everyday foods, in browsing order. */
+/** The names of the most used everyday foods, in browsing order. Recipes weigh grains dry. */
 export const STAPLE_NAMES = [
   'Egg, whole, raw',
   'Chicken breast, skinless, raw',
-  'White rice, cooked',
   'White rice, raw',
+  'White rice, cooked',
   'Potato, raw',
   'Potato, boiled',
-  'Pasta, cooked',
   'Pasta, dry',
+  'Pasta, cooked',
   'Oats, rolled, dry',
   'White bread',
   'Whole-wheat bread',
@@ -49,10 +49,10 @@ export const STAPLE_NAMES = [
   'Tofu, firm',
   'Lentils, boiled',
   'Chickpeas, boiled',
-  'Quinoa, cooked',
   'Quinoa, dry',
-  'Couscous, cooked',
+  'Quinoa, cooked',
   'Couscous, dry',
+  'Couscous, cooked',
   'Sweet potato, raw',
   'Mozzarella cheese',
   'Cottage cheese',

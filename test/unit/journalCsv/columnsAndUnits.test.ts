@@ -1,4 +1,5 @@
-import { readDays, readTable } from '@/domain/journalCsv';
+import { readDays } from '@/domain/journalCsv/readDays';
+import { readTable } from '@/domain/journalCsv/readTable';
 import { assignRole } from '@/domain/journalCsv/columnRoles';
 
 import { readCsv, readValues, TODAY } from './readCsv';

@@ -1,4 +1,4 @@
-import { readTable } from '@/domain/journalCsv';
+import { readTable } from '@/domain/journalCsv/readTable';
 
 import { readCsv, readValues } from './readCsv';
 

@@ -2,7 +2,9 @@ import * as fc from 'fast-check';
 import * as v from 'valibot';
 
 import { fromEpochDay } from '@/domain/dates';
-import { planImport, readDays, readTable } from '@/domain/journalCsv';
+import { planImport } from '@/domain/journalCsv/importPlan';
+import { readDays } from '@/domain/journalCsv/readDays';
+import { readTable } from '@/domain/journalCsv/readTable';
 import { journalEntrySchema } from '@/domain/recordSchemas';
 import { createId } from '@/services/ids';
 
@@ -38,6 +40,9 @@ test('importing again after an interruption adds only the remaining days', async
 test('timers run and see progress while 10,000 rows are read', async () => {
   const lines = Array.from({ length: 10_000 }, (_, index) => `${fromEpochDay(index)},70`);
   const { table } = readTable(['Date,Weight (kg)', ...lines].join('\n'));
+  // A clock that advances on each call makes the number of time slices deterministic.
+  let timeMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += 0.02));
   const fractions = [];
   const onProgress = (fraction) => setTimeout(() => fractions.push(fraction));
 

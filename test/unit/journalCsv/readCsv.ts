@@ -1,4 +1,6 @@
-import { matchColumns, readDays, readTable } from '@/domain/journalCsv';
+import { matchColumns } from '@/domain/journalCsv/columnNames';
+import { readDays } from '@/domain/journalCsv/readDays';
+import { readTable } from '@/domain/journalCsv/readTable';
 
 export const TODAY = '2026-06-30';
 

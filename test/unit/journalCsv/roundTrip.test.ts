@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 
-import { formatJournalCsv } from '@/domain/journalCsv';
+import { formatJournalCsv } from '@/domain/journalCsv/formatJournalCsv';
 import { EMPTY_MEASUREMENTS } from '@/domain/journalEntry';
 
 import { journalArbitrary } from '../backup/arbitraries';

@@ -7,8 +7,6 @@ import { useAppStore } from '@/store/useAppStore';
 import { createRecordSearchHook } from './createRecordSearchHook';
 import { useBasicFoods } from './useBasicFoods';
 
-export type FoodSearch = ReturnType<typeof useFoodSearch>;
-
 const useProductSearch = createRecordSearchHook<Product>();
 
 /** Searches the foods on the device. A blank query lists recent products and everyday foods. */

@@ -10,22 +10,16 @@ type QuantityTileProps = {
   label: string;
   value: string;
   unit?: string;
-  caption?: string;
   children?: ReactNode;
 };
 
-export function QuantityTile({ label, value, unit, caption, children }: QuantityTileProps) {
+export function QuantityTile({ label, value, unit, children }: QuantityTileProps) {
   return (
     <View style={styles.tile}>
       <AppText variant="caption" color="textSoft">
         {label}
       </AppText>
       <Quantity value={value} unit={unit} />
-      {caption !== undefined && (
-        <AppText variant="caption" color="textFaint">
-          {caption}
-        </AppText>
-      )}
       {children}
     </View>
   );

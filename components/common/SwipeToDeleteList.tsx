@@ -40,7 +40,7 @@ export function SwipeToDeleteList<Item extends { id: string }>(
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.emptyState}
       initialNumToRender={props.initialRowCount}
-      windowSize={5}
+      windowSize={3}
       disableRightSwipe
       rightOpenValue={-(ACTION_WIDTH + space.xs)}
       recalculateHiddenLayout

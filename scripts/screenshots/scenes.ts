@@ -1,10 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { LONG_RECIPE_ID } from '@/dev/generatedData';
 import { createSampleId } from '@/dev/sampleData';
 import { getBasicProductId } from '@/domain/food';
 
-type Step = (page: Page) => Promise<unknown>;
+import {
+  chooseCsvFile,
+  failOnlineRequests,
+  failStorageWrites,
+  fillField,
+  pickReplacement,
+  pressControl,
+  scrollToText,
+  type Step,
+} from './steps';
 
 export type DataSetName =
   'empty' | 'sample' | 'imperial' | 'large' | 'edited' | 'damaged' | 'newer';
@@ -15,66 +22,9 @@ function defineScene(name: string, dataSet: DataSetName, path: string, ...steps:
   return { name, dataSet, path, steps };
 }
 
-function pressControl(name: string, role: 'button' | 'radio' = 'button'): Step {
-  return (page) =>
-    page
-      .getByRole(role, { name: new RegExp(`^${name}`) })
-      .last()
-      .click();
-}
-
-function fillField(name: string, text: string): Step {
-  return (page) =>
-    page
-      .getByRole('textbox', { name: new RegExp(`^${name}`) })
-      .last()
-      .fill(text);
-}
-
-function pressTestId(testId: string): Step {
-  return (page) => page.getByTestId(testId).last().click();
-}
-
-function scrollToText(text: string): Step {
-  return (page) =>
-    page
-      .getByText(text)
-      .first()
-      .evaluate((element) => element.parentElement?.parentElement?.scrollIntoView());
-}
-
-function chooseCsvFile(text: string): Step {
-  return async (page) => {
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      pressControl('Choose file')(page),
-    ]);
-    await chooser.setFiles({
-      name: 'weights.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(text),
-    });
-  };
-}
-
-const failOnlineRequests: Step = (page) =>
-  page.route(/^https:/, (route) => route.fulfill({ status: 503 }));
-const failStorageWrites: Step = (page) =>
-  page.evaluate(
-    'Storage.prototype.setItem = () => { throw new Error("QuotaExceededError"); }; null',
-  );
-
 const BODY_FAT_PATH = '/calculators/body-fat';
 const RECIPE_PATH = `/recipes/${createSampleId('recipe', 0)}`;
 const BUTTER_PATH = `/products/${getBasicProductId('01001')}`;
-
-function pickReplacement(query: string, usdaNumber: string): Step[] {
-  return [
-    pressControl('Replacement'),
-    fillField('Search', query),
-    pressTestId(`food-${usdaNumber}`),
-  ];
-}
 
 export const SCENES: Scene[] = [
   defineScene('hub-empty', 'empty', '/'),

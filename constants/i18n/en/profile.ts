@@ -5,7 +5,6 @@ import type { UnitSystem } from '@/domain/units';
 export const profile = {
   title: 'Profile',
   subtitle: 'Fill in as much as you like. It stays on this device.',
-  bodyTitle: 'About you',
   sex: 'Sex',
   sexes: { female: 'Female', male: 'Male' } satisfies Record<Sex, string>,
   birthDate: 'Date of birth',

@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+
+export type Step = (page: Page) => Promise<unknown>;
+
+export function pressControl(name: string, role: 'button' | 'radio' = 'button'): Step {
+  return (page) =>
+    page
+      .getByRole(role, { name: new RegExp(`^${name}`) })
+      .last()
+      .click();
+}
+
+export function fillField(name: string, text: string): Step {
+  return (page) =>
+    page
+      .getByRole('textbox', { name: new RegExp(`^${name}`) })
+      .last()
+      .fill(text);
+}
+
+function pressTestId(testId: string): Step {
+  return (page) => page.getByTestId(testId).last().click();
+}
+
+export function scrollToText(text: string): Step {
+  return (page) =>
+    page
+      .getByText(text)
+      .first()
+      .evaluate((element) => element.parentElement?.parentElement?.scrollIntoView());
+}
+
+export function chooseCsvFile(text: string): Step {
+  return async (page) => {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      pressControl('Choose file')(page),
+    ]);
+    await chooser.setFiles({
+      name: 'weights.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    });
+  };
+}
+
+export const failOnlineRequests: Step = (page) =>
+  page.route(/^https:/, (route) => route.fulfill({ status: 503 }));
+export const failStorageWrites: Step = (page) =>
+  page.evaluate(
+    'Storage.prototype.setItem = () => { throw new Error("QuotaExceededError"); }; null',
+  );
+
+export function pickReplacement(query: string, usdaNumber: string): Step[] {
+  return [
+    pressControl('Replacement'),
+    fillField('Search', query),
+    pressTestId(`food-${usdaNumber}`),
+  ];
+}

@@ -1,17 +1,22 @@
 import { useEffect } from 'react';
 
+import { usePaperOverlays } from '@/components/common/usePaperOverlays';
 import { useDataModule } from '@/components/data/useDataModule';
 import { useChartModule } from '@/components/journal/useChartModule';
 import { useScannerModule } from '@/components/scanner/LazyBarcodeScanner';
 import { useBasicFoods } from '@/hooks/useBasicFoods';
 
-/** Starts loading what later screens need once `hasStarted`, so that they also open offline. */
+function preloadResources() {
+  usePaperOverlays.preload();
+  useChartModule.preload();
+  useScannerModule.preload();
+  useBasicFoods.preload();
+  useDataModule.preload();
+}
+
+/** Loads what later screens need after the first one is painted, so that they also open offline. */
 export function useResourcePreload(hasStarted: boolean): void {
   useEffect(() => {
-    if (!hasStarted) return;
-    useChartModule.preload();
-    useScannerModule.preload();
-    useBasicFoods.preload();
-    useDataModule.preload();
+    if (hasStarted) requestAnimationFrame(() => setTimeout(preloadResources));
   }, [hasStarted]);
 }

@@ -1,6 +1,6 @@
 import { LIMITS, type Range } from './limits';
 import { roundDown, roundTo, roundUp } from './rounding';
-import { convertFromMetric, UNITS, type Unit, type UnitSystem } from './units';
+import { convertFromMetric, UNITS, type Dimension, type Unit, type UnitSystem } from './units';
 
 export const CIRCUMFERENCE_KEYS = [
   'neckCm',
@@ -18,8 +18,12 @@ export type JournalMeasurementKey = (typeof JOURNAL_MEASUREMENT_KEYS)[number];
 
 export type MeasurementKey = JournalMeasurementKey | 'heightCm';
 
+export function getMeasurementDimension(key: MeasurementKey): Dimension {
+  return key === 'weightKg' ? 'mass' : 'length';
+}
+
 export function getMeasurementUnit(key: MeasurementKey, unitSystem: UnitSystem): Unit {
-  return UNITS[unitSystem][key === 'weightKg' ? 'mass' : 'length'];
+  return UNITS[unitSystem][getMeasurementDimension(key)];
 }
 
 export function getMetricRange(key: MeasurementKey): Range {

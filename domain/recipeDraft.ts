@@ -5,7 +5,7 @@ import { parseNumber, type NumberRule } from './numberParsing';
 import { NUMBER_RULES } from './numberRules';
 import { createBasicProduct } from './productInput';
 import type { DraftRow, Recipe, RecipeDraft, RecipeIngredient } from './recipe';
-import { calculateTotals, divideTotals } from './recipeTotals';
+import { calculateTotals, divideTotals, type RecipeTotals } from './recipeTotals';
 import { roundUp } from './rounding';
 import { truncateText } from './text';
 
@@ -46,8 +46,7 @@ function listValidRows(draft: RecipeDraft) {
 }
 
 /** A dish cannot weigh so little that its values per 100 g pass the limits for any food. */
-export function getCookedWeightRule(draft: RecipeDraft): NumberRule {
-  const { kcal, protein, carbs, fat } = calculateTotals(listValidRows(draft));
+function getCookedWeightRule({ kcal, protein, carbs, fat }: RecipeTotals): NumberRule {
   const minByEnergy = (kcal / LIMITS.kcalPer100g.max) * 100;
   const minByMacros = ((protein + carbs + fat) / MAX_MACRO_SUM_PER_100G) * 100;
   const { min, max } = LIMITS.cookedWeightGrams;
@@ -55,7 +54,8 @@ export function getCookedWeightRule(draft: RecipeDraft): NumberRule {
 }
 
 export function parseCookedWeight(draft: RecipeDraft) {
-  return parseNumber(draft.cookedWeightText, getCookedWeightRule(draft));
+  const total = calculateTotals(listValidRows(draft));
+  return parseNumber(draft.cookedWeightText, getCookedWeightRule(total));
 }
 
 /** Rows with invalid grams are left out of the totals. */
@@ -63,7 +63,10 @@ export function summarizeDraft(draft: RecipeDraft) {
   const validRows = listValidRows(draft);
   const total = calculateTotals(validRows);
   const servings = parseServings(draft);
-  const cookedGrams = draft.isCookedWeightConfirmed ? parseCookedWeight(draft).value : null;
+  const cookedWeightRule = getCookedWeightRule(total);
+  const cookedGrams = draft.isCookedWeightConfirmed
+    ? parseNumber(draft.cookedWeightText, cookedWeightRule).value
+    : null;
 
   return {
     total,
@@ -71,6 +74,7 @@ export function summarizeDraft(draft: RecipeDraft) {
     per100gCooked: cookedGrams === null ? null : divideTotals(total, cookedGrams / 100),
     cookedGramsPerServing:
       cookedGrams === null || servings === null ? null : cookedGrams / servings,
+    cookedWeightRule,
     invalidRowCount: draft.rows.length - validRows.length,
   };
 }

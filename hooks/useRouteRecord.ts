@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 
+import type { CollectionName } from '@/store/persistence/recordKeys';
 import { findRecord, type RecordsById, type StoredData } from '@/store/storedData';
 import { useAppStore } from '@/store/useAppStore';
 
 import { useRouteParam } from './useRouteParam';
-
-type CollectionName = 'entries' | 'products' | 'recipes' | 'drafts';
 
 /**
  * The record with the route's id, as it was when the screen opened.

@@ -5,7 +5,8 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { SelectableRow } from '@/components/common/SelectableRow';
 import { getMergeDialogProps } from '@/components/journal/mergeDialogProps';
 import { strings } from '@/constants/i18n';
-import { formatLongDate, formatMeasurement } from '@/constants/i18n/format';
+import { describeMeasurement } from '@/constants/i18n/describeMeasurements';
+import { formatLongDate } from '@/constants/i18n/format';
 import type { CalculatorMeasurementKey } from '@/domain/bodyValues';
 import { getToday, type IsoDate } from '@/domain/dates';
 import { createEmptyEntry } from '@/domain/journalEntry';
@@ -62,7 +63,7 @@ export function SaveToJournalDialog({ measurements, onClose }: SaveToJournalDial
         <SelectableRow
           key={key}
           role="checkbox"
-          title={`${strings.measurements.labels[key]} ${formatMeasurement(key, value, unitSystem)}`}
+          title={describeMeasurement(key, value, unitSystem)}
           subtitle={earlierDate && measuredOn(formatLongDate(earlierDate))}
           isChecked={isChecked}
           onPress={() => setChoices({ ...choices, [key]: !isChecked })}

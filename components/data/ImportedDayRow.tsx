@@ -1,7 +1,6 @@
-import { strings } from '@/constants/i18n';
+import { describeCircumferences } from '@/constants/i18n/describeMeasurements';
 import { formatMeasurement, formatShortDate } from '@/constants/i18n/format';
 import type { ImportedDay } from '@/domain/journalCsv/types';
-import { CIRCUMFERENCE_KEYS } from '@/domain/measurements';
 import { selectUnitSystem } from '@/store/selectors';
 import { useAppStore } from '@/store/useAppStore';
 
@@ -12,11 +11,7 @@ type ImportedDayRowProps = { day: ImportedDay };
 
 export function ImportedDayRow({ day }: ImportedDayRowProps) {
   const unitSystem = useAppStore(selectUnitSystem);
-  const circumferences = CIRCUMFERENCE_KEYS.flatMap((key) => {
-    const value = day[key];
-    if (value === null) return [];
-    return `${strings.measurements.labels[key]} ${formatMeasurement(key, value, unitSystem)}`;
-  });
+  const circumferences = describeCircumferences(day, unitSystem);
   const details = [...circumferences, day.note].filter((detail) => detail !== '').join(' · ');
 
   return (

@@ -4,27 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Flex';
 import { Quantity } from '@/components/common/Quantity';
-import { strings } from '@/constants/i18n';
-import { formatLongDate, formatMeasurement, formatWeekday } from '@/constants/i18n/format';
+import { describeCircumferences } from '@/constants/i18n/describeMeasurements';
+import { formatLongDate, formatWeekday } from '@/constants/i18n/format';
 import { colors, PINNED_MAX_FONT_SCALE, radii, sizes, space } from '@/constants/theme';
 import type { JournalEntry } from '@/domain/journalEntry';
-import { CIRCUMFERENCE_KEYS, roundMeasurement } from '@/domain/measurements';
+import { roundMeasurement } from '@/domain/measurements';
 import { convertFromMetric, UNITS, type UnitSystem } from '@/domain/units';
 
 type EntrySummaryProps = { entry: JournalEntry; unitSystem: UnitSystem };
 
-function describeTape(entry: JournalEntry, unitSystem: UnitSystem): string[] {
-  return CIRCUMFERENCE_KEYS.flatMap((key) => {
-    const value = entry[key];
-    return value === null
-      ? []
-      : `${strings.measurements.labels[key]} ${formatMeasurement(key, value, unitSystem)}`;
-  });
-}
-
 export const EntrySummary = memo(function EntrySummary({ entry, unitSystem }: EntrySummaryProps) {
   const { date, weightKg, note } = entry;
-  const tapeTexts = describeTape(entry, unitSystem);
+  const tapeTexts = describeCircumferences(entry, unitSystem);
   const unit = UNITS[unitSystem].mass;
 
   return (

@@ -8,7 +8,7 @@ import { MacroRow } from '@/components/products/MacroRow';
 import { strings } from '@/constants/i18n';
 import { getOptionalNumberError } from '@/constants/i18n/fieldMessages';
 import { formatNumber } from '@/constants/i18n/format';
-import { getCookedWeightRule, type DraftSummary } from '@/domain/recipeDraft';
+import type { DraftSummary } from '@/domain/recipeDraft';
 import { useFocusRequest } from '@/hooks/useFocusRequest';
 import type { RecipeEditor } from '@/hooks/useRecipeEditor';
 
@@ -16,7 +16,7 @@ type CookedWeightCardProps = { editor: RecipeEditor; summary: DraftSummary };
 
 export function CookedWeightCard({ editor, summary }: CookedWeightCardProps) {
   const { draft, submitCount, setFields, getFocusRequestId } = editor;
-  const { per100gCooked, cookedGramsPerServing } = summary;
+  const { per100gCooked, cookedGramsPerServing, cookedWeightRule } = summary;
   const inputRef = useFocusRequest(getFocusRequestId('cookedWeightText'));
   const text = strings.recipes.cookedWeight;
   const { gramUnit, kcalUnit } = strings.nutrients;
@@ -31,7 +31,7 @@ export function CookedWeightCard({ editor, summary }: CookedWeightCardProps) {
         unit={gramUnit}
         isNumeric
         value={draft.cookedWeightText}
-        error={getOptionalNumberError(draft.cookedWeightText, getCookedWeightRule(draft), gramUnit)}
+        error={getOptionalNumberError(draft.cookedWeightText, cookedWeightRule, gramUnit)}
         submitCount={submitCount}
         onChangeText={(cookedWeightText) =>
           setFields({ cookedWeightText, isCookedWeightConfirmed: true })

@@ -1,5 +1,9 @@
 import { MAX_TEXT_LENGTH } from '../limits';
-import { JOURNAL_MEASUREMENT_KEYS, type JournalMeasurementKey } from '../measurements';
+import {
+  getMeasurementDimension,
+  JOURNAL_MEASUREMENT_KEYS,
+  type JournalMeasurementKey,
+} from '../measurements';
 import type { Dimension } from '../units';
 import { getFilledCells, isMissingValue, normalizeCell } from './cellText';
 import { parseDateCell, type DateCell } from './dateCell';
@@ -52,7 +56,7 @@ function parseMeasurements(
     const cell = getCell(row, roles, key);
     if (isMissingValue(cell)) continue;
 
-    const dimension = key === 'weightKg' ? 'mass' : 'length';
+    const dimension = getMeasurementDimension(key);
     const quantity = parseQuantity(cell);
     if (!quantity || (quantity.unit && !isUnitOf(dimension, quantity.unit))) {
       return { code: 'invalidNumber', key, text: normalizeCell(cell) };

@@ -8,9 +8,10 @@ export const SINGLETON_NAMES = ['profile', 'usage'] as const;
 // Also the write order: a product is stored before a recipe that refers to it.
 export const COLLECTION_NAMES = ['entries', 'products', 'recipes', 'drafts'] as const;
 
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
+
 export type RecordAddress =
-  | { name: (typeof SINGLETON_NAMES)[number]; id: null }
-  | { name: (typeof COLLECTION_NAMES)[number]; id: string };
+  { name: (typeof SINGLETON_NAMES)[number]; id: null } | { name: CollectionName; id: string };
 
 export function isRecordKey(key: string): boolean {
   return key.startsWith(KEY_PREFIX) && !key.startsWith(QUARANTINE_PREFIX);

@@ -1,31 +1,29 @@
-import { useMemo } from 'react';
-
-import type { Product } from '@/domain/food';
+import type { BasicFood, Product } from '@/domain/food';
 import { selectProductsRecentFirst } from '@/store/selectors';
 import { useAppStore } from '@/store/useAppStore';
 
 import { createRecordSearchHook } from './createRecordSearchHook';
 import { useBasicFoods } from './useBasicFoods';
 
-const useProductSearch = createRecordSearchHook<Product>();
+const useIndexedProducts = createRecordSearchHook<Product>();
 
-/** Searches the foods on the device. A blank query lists recent products and everyday foods. */
-export function useFoodSearch(query: string) {
+/** `isEmpty` stays false until indexing has finished. */
+type FoodSearch<Food> = { foods: readonly Food[]; isEmpty: boolean };
+
+/** A blank query lists the recent products. */
+export function useSavedProductSearch(query: string): FoodSearch<Product> {
   const products = useAppStore((state) => state.products);
   const recentProducts = useAppStore(selectProductsRecentFirst);
-  const { value: catalog, hasFailed } = useBasicFoods();
-  const { matches, isIndexed } = useProductSearch(products, query);
-  const hasQuery = query.trim() !== '';
-  const basicFoods = useMemo(
-    () => (hasQuery ? catalog?.searchFoods(query) : catalog?.everydayFoods) ?? [],
-    [catalog, hasQuery, query],
-  );
+  const { matches, isIndexed } = useIndexedProducts(products, query);
+  const foods = query.trim() === '' ? recentProducts : matches;
+  return { foods, isEmpty: isIndexed && foods.length === 0 };
+}
 
-  return {
-    hasQuery,
-    savedProducts: hasQuery ? matches : recentProducts,
-    basicFoods,
-    /** False while an empty list may only mean that indexing has not finished. */
-    isComplete: isIndexed && (catalog !== null || hasFailed),
-  };
+/** A blank query lists the everyday foods. */
+export function useBasicFoodSearch(query: string): FoodSearch<BasicFood> {
+  const { value: catalog, hasFailed } = useBasicFoods();
+  if (catalog === null) return { foods: [], isEmpty: hasFailed };
+
+  const foods = query.trim() === '' ? catalog.everydayFoods : catalog.searchFoods(query);
+  return { foods, isEmpty: foods.length === 0 };
 }

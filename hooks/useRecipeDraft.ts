@@ -16,23 +16,30 @@ export function useRecipeDraft(id: string) {
   const storedDraft = useAppStore((state) => findRecord(state.drafts, id));
   const uneditedDraft = useMemo(() => createDraft(id, recipe), [id, recipe]);
 
+  // Reading the store at call time keeps the handlers that use it stable between keystrokes.
+  const getDraft = useCallback(
+    () => useAppStore.getState().drafts[id] ?? uneditedDraft,
+    [id, uneditedDraft],
+  );
+
   const updateDraft = useCallback<DraftUpdater>(
     (edit) => {
-      const { drafts, saveDraft, deleteDraft } = useAppStore.getState();
-      const previousDraft = drafts[id] ?? uneditedDraft;
+      const { saveDraft, deleteDraft } = useAppStore.getState();
+      const previousDraft = getDraft();
       const nextDraft = edit(previousDraft);
       if (isEqual({ ...nextDraft, updatedAt: uneditedDraft.updatedAt }, uneditedDraft))
         void deleteDraft(id);
       else void saveDraft({ ...nextDraft, updatedAt: getTimestamp() });
       return previousDraft;
     },
-    [id, uneditedDraft],
+    [id, uneditedDraft, getDraft],
   );
 
   return {
     recipe,
     draft: storedDraft ?? uneditedDraft,
     hasChanges: storedDraft !== undefined,
+    getDraft,
     updateDraft,
   };
 }

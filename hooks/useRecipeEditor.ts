@@ -15,7 +15,7 @@ export type RecipeEditor = ReturnType<typeof useRecipeEditor>;
 
 /** A field id is a draft key, such as "name", or a row id. */
 export function useRecipeEditor(id: string) {
-  const { recipe, draft, hasChanges, updateDraft } = useRecipeDraft(id);
+  const { recipe, draft, hasChanges, getDraft, updateDraft } = useRecipeDraft(id);
   const exitGuard = useExitGuard(hasChanges, '/recipes');
   const acknowledgeWrite = useWriteFeedback();
   const { hideToast } = useToast();
@@ -28,7 +28,7 @@ export function useRecipeEditor(id: string) {
 
   /** Shows the errors and focuses the field that `findInvalid` reports. True when there is none. */
   function validateDraft(findInvalid: (draft: RecipeDraft) => string | null): boolean {
-    const invalidFieldId = findInvalid(draft);
+    const invalidFieldId = findInvalid(getDraft());
     if (invalidFieldId === null) return true;
     setSubmitCount(submitCount + 1);
     focusField(invalidFieldId);
@@ -45,7 +45,7 @@ export function useRecipeEditor(id: string) {
 
   function submitRecipe() {
     if (!validateDraft(findInvalidField)) return;
-    const { recipe: nextRecipe, basicProducts } = createRecipe(draft, recipe?.createdAt);
+    const { recipe: nextRecipe, basicProducts } = createRecipe(getDraft(), recipe?.createdAt);
     storeRecipe(nextRecipe, basicProducts, strings.recipes.saved);
     exitGuard.exitWithoutAsking();
   }
@@ -53,7 +53,7 @@ export function useRecipeEditor(id: string) {
   /** The copy takes the unsaved edits, and the original stays as it was saved. */
   function submitCopy() {
     if (!validateDraft(findInvalidField) || exitGuard.hasExited) return;
-    const { recipe: editedRecipe, basicProducts } = createRecipe(draft);
+    const { recipe: editedRecipe, basicProducts } = createRecipe(getDraft());
     const copy = duplicateRecipe(editedRecipe, createId(), strings.recipes.copySuffix);
     storeRecipe(copy, basicProducts, strings.recipes.duplicated);
     exitGuard.replaceWithoutAsking(`/recipes/${copy.id}`);

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
@@ -16,6 +16,8 @@ type SwipeToDeleteListProps<Item> = {
   /** Enough rows to fill the first screen under `header`. */
   initialRowCount: number;
   renderContent: (item: Item, index: number) => ReactNode;
+  /** Defaults to the id. With position keys, a new search updates the rows instead of remounting. */
+  getKey?: (item: Item, index: number) => string;
   getTestId?: (item: Item) => string;
   getDeleteLabel: (item: Item) => string;
   onOpen: (item: Item) => void;
@@ -24,31 +26,40 @@ type SwipeToDeleteListProps<Item> = {
 
 const ACTION_WIDTH = 72;
 
+function getId({ id }: { id: string }): string {
+  return id;
+}
+
 export function SwipeToDeleteList<Item extends { id: string }>(
   props: SwipeToDeleteListProps<Item>,
 ) {
-  const { renderContent, getTestId, getDeleteLabel, onOpen, onDelete } = props;
-  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const { renderContent, getKey = getId, getTestId, getDeleteLabel, onOpen, onDelete } = props;
+  const [swipedKey, setSwipedKey] = useState<string | null>(null);
   const isSwipingRef = useRef(false);
+  const listRef = useRef<SwipeListView<Item>>(null);
+
+  // An open row must not offer to delete an item that has taken its key.
+  useEffect(() => listRef.current?.closeAllOpenRows(), [props.items]);
 
   return (
     <SwipeListView
+      ref={listRef}
       {...useScrollProps(space.xs)}
       data={props.items}
-      extraData={swipedId}
-      keyExtractor={({ id }) => id}
+      extraData={swipedKey}
+      keyExtractor={getKey}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.emptyState}
       initialNumToRender={props.initialRowCount}
       windowSize={3}
       disableRightSwipe
       rightOpenValue={-(ACTION_WIDTH + space.xs)}
-      recalculateHiddenLayout
+      disableHiddenLayoutCalculation
       closeOnRowPress={false}
       useNativeDriver={Platform.OS !== 'web'}
-      swipeGestureBegan={(id) => {
+      swipeGestureBegan={(key) => {
         isSwipingRef.current = true;
-        setSwipedId(id);
+        setSwipedKey(key);
       }}
       // Releasing a mouse drag also presses the row, in the same task as this event.
       swipeGestureEnded={() => setTimeout(() => (isSwipingRef.current = false))}
@@ -65,14 +76,14 @@ export function SwipeToDeleteList<Item extends { id: string }>(
           </Touchable>
         </View>
       )}
-      renderHiddenItem={({ item }, rows) => (
+      renderHiddenItem={({ item, index }, rows) => (
         <View style={styles.actions}>
-          {item.id === swipedId && (
+          {getKey(item, index) === swipedKey && (
             <Touchable
               aria-label={getDeleteLabel(item)}
               style={styles.deleteButton}
               onPress={() => {
-                rows[item.id]?.closeRow();
+                rows[getKey(item, index)]?.closeRow();
                 onDelete(item);
               }}
             >

@@ -6,7 +6,7 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { PinnedBar } from '@/components/layout/PinnedBar';
 import { strings } from '@/constants/i18n';
 import { useFocusRequest } from '@/hooks/useFocusRequest';
-import { useFoodSearch } from '@/hooks/useFoodSearch';
+import { useBasicFoodSearch, useSavedProductSearch } from '@/hooks/useFoodSearch';
 import { useIsViewportShort } from '@/hooks/useIsViewportShort';
 import { useOnlineSearch } from '@/hooks/useOnlineSearch';
 
@@ -33,26 +33,27 @@ export function FoodPickerSearch({
 }: FoodPickerSearchProps) {
   const searchRef = useFocusRequest(0);
   const isViewportShort = useIsViewportShort();
-  const { hasQuery, savedProducts, basicFoods, isComplete } = useFoodSearch(query);
-  const isLocalResultEmpty =
-    hasQuery && isComplete && savedProducts.length + basicFoods.length === 0;
+  const hasQuery = query.trim() !== '';
+  const saved = useSavedProductSearch(query);
+  const basic = useBasicFoodSearch(query);
+  const isLocalResultEmpty = hasQuery && saved.isEmpty && basic.isEmpty;
   const online = useOnlineSearch(query, isLocalResultEmpty);
   const text = strings.products;
 
-  const listedUsdaNumbers = savedProducts
+  const listedUsdaNumbers = saved.foods
     .slice(0, COLLAPSED_ROW_COUNT)
     .map(({ usdaNumber }) => usdaNumber);
   const sections: FoodSection[] = [
     {
       source: 'saved',
       title: hasQuery ? text.saved : text.recent,
-      foods: savedProducts,
+      foods: saved.foods,
       collapsedRowCount: COLLAPSED_ROW_COUNT,
     },
     {
       source: 'basic',
       title: text.basic,
-      foods: basicFoods.filter(({ usdaNumber }) => !listedUsdaNumbers.includes(usdaNumber)),
+      foods: basic.foods.filter(({ usdaNumber }) => !listedUsdaNumbers.includes(usdaNumber)),
       collapsedRowCount: hasQuery ? COLLAPSED_ROW_COUNT : undefined,
     },
     { source: 'online', title: text.online, foods: online.products },

@@ -32,6 +32,7 @@ export function FoodRow({ food, status, onPress }: FoodRowProps) {
     `${kcal} ${kcalUnit} ${per100g}`,
     describeMacros(amounts),
   ];
+  const energy = <Quantity variant="subheading" value={kcal} unit={kcalUnit} />;
 
   return (
     <Touchable
@@ -51,14 +52,16 @@ export function FoodRow({ food, status, onPress }: FoodRowProps) {
         )}
         <MacroRow grams={amounts} />
       </View>
-      <View style={styles.energy}>
-        <Quantity variant="subheading" value={kcal} unit={kcalUnit} />
-        {statusLabel && (
+      {statusLabel ? (
+        <View style={styles.energy}>
+          {energy}
           <AppText variant="captionBold" color={status === 'saved' ? 'good' : 'caution'}>
             {statusLabel}
           </AppText>
-        )}
-      </View>
+        </View>
+      ) : (
+        energy
+      )}
     </Touchable>
   );
 }

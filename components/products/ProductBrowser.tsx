@@ -6,28 +6,30 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Column } from '@/components/common/Flex';
 import { SearchField } from '@/components/common/SearchField';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { strings } from '@/constants/i18n';
-import { useFoodSearch } from '@/hooks/useFoodSearch';
+import { useBasicFoodSearch, useSavedProductSearch } from '@/hooks/useFoodSearch';
 import { useOnlineSearch } from '@/hooks/useOnlineSearch';
 
 import { BasicFoodsStatus } from './BasicFoodsStatus';
 import { DataCredit } from './DataCredit';
 import { createRouteHandlers } from './foodHandlers';
 import { FoodList, type FoodSection } from './FoodList';
+import { FoodSegments, type FoodSegment } from './FoodSegments';
 import { NoMatches } from './NoMatches';
 import { OfflineNotice } from './OfflineNotice';
 import { OnlineSearchStatus } from './OnlineSearchStatus';
 import { ProductsHeading } from './ProductsHeading';
 
-const SEGMENTS = ['saved', 'basic'] as const;
 const COLLAPSED_ROW_COUNT = 8;
 const handlers = createRouteHandlers((href) => router.navigate(href));
 
 export function ProductBrowser() {
   const [query, setQuery] = useState('');
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('saved');
-  const { hasQuery, savedProducts, basicFoods, isComplete } = useFoodSearch(query);
+  const [segment, setSegment] = useState<FoodSegment>('saved');
+  const hasQuery = query.trim() !== '';
+  // The hidden list is not searched, except to offer basic foods when no product matches.
+  const saved = useSavedProductSearch(segment === 'saved' ? query : '');
+  const basic = useBasicFoodSearch(segment === 'basic' || saved.foods.length === 0 ? query : '');
   const online = useOnlineSearch(segment === 'saved' ? query : '', true);
   const text = strings.products;
   const collapsedRowCount = hasQuery ? COLLAPSED_ROW_COUNT : undefined;
@@ -36,8 +38,8 @@ export function ProductBrowser() {
   const savedSections: FoodSection[] = [
     {
       source: 'saved',
-      title: text.savedCount(savedProducts.length),
-      foods: savedProducts,
+      title: text.savedCount(saved.foods.length),
+      foods: saved.foods,
       collapsedRowCount,
     },
     { source: 'online', title: text.online, foods: online.products },
@@ -45,8 +47,8 @@ export function ProductBrowser() {
   const basicSections: FoodSection[] = [
     {
       source: 'basic',
-      title: hasQuery ? text.matchCount(basicFoods.length) : text.everyday,
-      foods: basicFoods,
+      title: hasQuery ? text.matchCount(basic.foods.length) : text.everyday,
+      foods: basic.foods,
       collapsedRowCount,
     },
   ];
@@ -60,16 +62,7 @@ export function ProductBrowser() {
         onChangeText={setQuery}
         onSubmitEditing={online.requestSearch}
       />
-      <SegmentedControl
-        label={text.segmentGroup}
-        options={SEGMENTS}
-        optionLabels={{
-          saved: text.saved,
-          basic: hasQuery && isComplete ? text.basicWithCount(basicFoods.length) : text.basic,
-        }}
-        value={segment}
-        onChange={setSegment}
-      />
+      <FoodSegments query={query} value={segment} onChange={setSegment} />
       {online.failure && (
         <OfflineNotice
           title={text.onlineSearch.offline}
@@ -77,11 +70,11 @@ export function ProductBrowser() {
           onRetry={online.requestSearch}
         />
       )}
-      {segment === 'saved' && hasQuery && savedProducts.length === 0 && basicFoods.length > 0 && (
+      {segment === 'saved' && hasQuery && saved.foods.length === 0 && basic.foods.length > 0 && (
         <ActionRow
           isStandalone
           icon="leaf-outline"
-          title={text.basicMatches(basicFoods.length)}
+          title={text.basicMatches(basic.foods.length)}
           subtitle={text.basicMatchesHint}
           onPress={showBasicFoods}
         />
@@ -92,11 +85,11 @@ export function ProductBrowser() {
     <OnlineSearchStatus
       query={query}
       search={online}
-      isLocalResultEmpty={isComplete && savedProducts.length + basicFoods.length === 0}
+      isLocalResultEmpty={saved.isEmpty && basic.isEmpty}
       onAddManually={handlers.onAddManually}
     />
   ) : (
-    savedProducts.length === 0 && (
+    saved.foods.length === 0 && (
       <EmptyState icon="nutrition-outline" title={text.empty.title} message={text.empty.message}>
         <Button label={text.empty.action} variant="secondary" onPress={showBasicFoods} />
       </EmptyState>
@@ -105,8 +98,8 @@ export function ProductBrowser() {
   const basicFooter = (
     <>
       <BasicFoodsStatus />
-      {basicFoods.length > 0 && <DataCredit source="basic" />}
-      {basicFoods.length === 0 && hasQuery && isComplete && (
+      {basic.foods.length > 0 && <DataCredit source="basic" />}
+      {hasQuery && basic.isEmpty && (
         <NoMatches query={query} onAddManually={handlers.onAddManually} />
       )}
     </>

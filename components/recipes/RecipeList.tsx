@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -16,6 +16,14 @@ import { DraftList } from './DraftList';
 import { RecipeSummary } from './RecipeSummary';
 
 type RecipeListProps = { hasRecipes: boolean };
+
+const VISIBLE_ROW_COUNT = 5;
+
+/** A new search updates the rows below the first screen after the others are painted. */
+function ListedRecipe({ recipe, index }: { recipe: Recipe; index: number }) {
+  const deferredRecipe = useDeferredValue(recipe);
+  return <RecipeSummary recipe={index < VISIBLE_ROW_COUNT ? recipe : deferredRecipe} />;
+}
 
 export function RecipeList({ hasRecipes }: RecipeListProps) {
   const [query, setQuery] = useState('');
@@ -35,7 +43,7 @@ export function RecipeList({ hasRecipes }: RecipeListProps) {
     <>
       <SwipeToDeleteList
         items={recipes}
-        initialRowCount={5}
+        initialRowCount={VISIBLE_ROW_COUNT}
         header={
           <Column gap="xs">
             <TabHeading title={title} />
@@ -44,7 +52,8 @@ export function RecipeList({ hasRecipes }: RecipeListProps) {
           </Column>
         }
         emptyState={emptyState}
-        renderContent={(recipe) => <RecipeSummary recipe={recipe} />}
+        renderContent={(recipe, index) => <ListedRecipe recipe={recipe} index={index} />}
+        getKey={(_, index) => String(index)}
         getDeleteLabel={({ name }) => `${strings.common.delete} ${name}`}
         onOpen={({ id }) => router.navigate(`/recipes/${id}`)}
         onDelete={setRecipeToDelete}

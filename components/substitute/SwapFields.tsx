@@ -2,33 +2,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { FieldFrame } from '@/components/common/FieldFrame';
 import { Column, Row } from '@/components/common/Flex';
 import { IconButton } from '@/components/common/IconButton';
 import { PickerButton } from '@/components/common/PickerButton';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
 import { PortionChips } from '@/components/products/PortionChips';
 import { strings } from '@/constants/i18n';
 import { space } from '@/constants/theme';
-import { BASES } from '@/domain/nutrients';
-import { mapKeysToValues } from '@/domain/objects';
-import { calculateSubstitution, type FoodPair } from '@/domain/substitution';
+import type { FoodPair } from '@/domain/substitution';
 import type { SwapForm } from '@/hooks/useSwapForm';
 
-import { formatReplacementGrams } from './formatReplacementGrams';
+import { BasisField } from './BasisField';
 
 type SwapFieldsProps = { form: SwapForm; onOpenPicker: (side: keyof FoodPair) => void };
 
 export function SwapFields({ form, onOpenPicker }: SwapFieldsProps) {
-  const { original, pair, grams, rowGrams, isOriginalFixed } = form;
+  const { original, pair, rowGrams, isOriginalFixed } = form;
   const text = strings.substitute;
-  const gramsByBasis =
-    pair && grams !== null
-      ? mapKeysToValues(BASES, (basis) =>
-          formatReplacementGrams(calculateSubstitution(pair, grams, basis)),
-        )
-      : undefined;
 
   function getPickerProps(side: keyof FoodPair) {
     const name = form[side]?.snapshot.name;
@@ -85,16 +75,7 @@ export function SwapFields({ form, onOpenPicker }: SwapFieldsProps) {
           />
         )}
       </Row>
-      <FieldFrame label={text.basis}>
-        <SegmentedControl
-          label={text.basis}
-          options={BASES}
-          optionLabels={text.bases}
-          optionSubtitles={gramsByBasis}
-          value={form.basis}
-          onChange={form.setBasis}
-        />
-      </FieldFrame>
+      <BasisField form={form} />
     </Card>
   );
 }

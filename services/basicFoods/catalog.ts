@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import type { BasicFood, FoodSnapshot } from '@/domain/food';
 import { selectSwaps, type SwapRequest } from '@/domain/suggestions/selectSwaps';
 import { mapInSlices } from '@/domain/timeSlices';
@@ -13,10 +15,12 @@ export type BasicFoodCatalog = {
   everydayFoods: readonly BasicFood[];
   getFood(usdaNumber: string): BasicFood | undefined;
   /** All matching foods, best first. A blank query gives []. */
-  searchFoods(query: string): BasicFood[];
+  searchFoods(query: string): readonly BasicFood[];
   /** Null when the original has no known role. Empty when no swap is practical on this basis. */
   suggestSwaps(request: SwapRequest): BasicFood[] | null;
 };
+
+type FoodDocument = SearchDocument & { food: BasicFood };
 
 // An everyday "Chicken thigh" outranks an uncommon "Chicken, skin only" for the query "chicken".
 const TIER_BOOSTS: Record<Tier, number> = {
@@ -34,27 +38,23 @@ const BOOST_DECREMENT_PER_ROW = 1e-6;
 export async function createBasicFoodCatalog(): Promise<BasicFoodCatalog> {
   const entriesByNumber = new Map<string, TableEntry>();
   const everydayEntries: EverydayEntry[] = [];
-  const documents: SearchDocument[] = [];
+  const documents: FoodDocument[] = [];
 
   await mapInSlices(tableRows as TableRow[], (row) => {
     const entry = decodeRow(row);
     const { food, tier, aliases } = entry;
     const boost = TIER_BOOSTS[tier] - everydayEntries.length * BOOST_DECREMENT_PER_ROW;
     entriesByNumber.set(food.usdaNumber, entry);
-    documents.push({ id: food.usdaNumber, name: food.name, aliases, boost });
+    documents.push({ id: food.usdaNumber, name: food.name, aliases, boost, food });
     if (tier <= TIERS.specialty) everydayEntries.push(createEverydayEntry(entry));
   });
 
-  const index = createFoodIndex();
+  const index = createFoodIndex<FoodDocument>();
   await index.syncDocuments(documents);
 
   const candidates = everydayEntries.flatMap(({ food, profile, tier }) =>
     profile && tier !== TIERS.specialty ? { food, profile, isStaple: tier === TIERS.staple } : [],
   );
-
-  function getFood(usdaNumber: string): BasicFood | undefined {
-    return entriesByNumber.get(usdaNumber)?.food;
-  }
 
   function findEntry(food: FoodSnapshot): TableEntry | undefined {
     return food.usdaNumber === null
@@ -65,12 +65,11 @@ export async function createBasicFoodCatalog(): Promise<BasicFoodCatalog> {
   return {
     foodCount: entriesByNumber.size,
     everydayFoods: everydayEntries.map((entry) => entry.food),
-    getFood,
-    searchFoods: (query) =>
-      index
-        .searchIds(query)
-        .map(getFood)
-        .filter((food) => food !== undefined),
+    getFood: (usdaNumber) => entriesByNumber.get(usdaNumber)?.food,
+    // A list and its count ask for the same query.
+    searchFoods: memoizeOne((query: string) =>
+      index.searchDocuments(query).map(({ food }) => food),
+    ),
     suggestSwaps(request) {
       const profile = findEntry(request.original)?.profile;
       return profile ? selectSwaps(request, profile, candidates) : null;

@@ -17,18 +17,18 @@ export type SearchDocument = {
   boost?: number;
 };
 
-export type FoodIndex = {
+export type FoodIndex<Item> = {
   /**
    * Makes the index hold exactly these documents, which are compared by reference. Works in time
    * slices. Concurrent calls are applied in call order.
    */
-  syncDocuments(documents: readonly SearchDocument[]): Promise<void>;
-  /** All matching ids, best first. A blank query gives []. */
-  searchIds(query: string): string[];
+  syncDocuments(documents: readonly Item[]): Promise<void>;
+  /** All matching documents, best first. A blank query gives []. */
+  searchDocuments(query: string): Item[];
 };
 
-type IndexEntry = {
-  document: SearchDocument;
+type IndexEntry<Item = SearchDocument> = {
+  document: Item;
   /** Every term that finds the document. */
   terms: string[];
   /** The terms of its base name and of each alias. */
@@ -37,21 +37,24 @@ type IndexEntry = {
   tieBreaker: number;
 };
 
-type SearchResult = { id: string; score: number; tieBreaker: number };
+type SearchResult<Item = SearchDocument> = { document: Item; score: number; tieBreaker: number };
 
 // Bounds the work for pasted text.
 const MAX_QUERY_TERM_COUNT = 12;
 
 const INSERTION_INDEX_LIMIT = 1_000_000;
 
-export function createFoodIndex(): FoodIndex {
-  const entriesById = new Map<string, IndexEntry>();
+export function createFoodIndex<Item extends SearchDocument>(): FoodIndex<Item> {
+  type Entry = IndexEntry<Item>;
+  type Result = SearchResult<Item>;
+
+  const entriesById = new Map<string, Entry>();
   // Each entry maps to its relevance for a query of exactly that term.
-  const entriesByTerm = new SearchableMap<Map<IndexEntry, number>>();
+  const entriesByTerm = new SearchableMap<Map<Entry, number>>();
   let insertionCount = 0;
   let lastSync = Promise.resolve();
 
-  function removeEntry(entry: IndexEntry): void {
+  function removeEntry(entry: Entry): void {
     entriesById.delete(entry.document.id);
     for (const term of entry.terms) {
       const entries = entriesByTerm.get(term);
@@ -60,7 +63,7 @@ export function createFoodIndex(): FoodIndex {
     }
   }
 
-  function upsertDocument(document: SearchDocument): void {
+  function upsertDocument(document: Item): void {
     const previousEntry = entriesById.get(document.id);
     if (previousEntry?.document === document) return;
     if (previousEntry) removeEntry(previousEntry);
@@ -73,7 +76,7 @@ export function createFoodIndex(): FoodIndex {
     }
   }
 
-  async function applyDocuments(documents: readonly SearchDocument[]): Promise<void> {
+  async function applyDocuments(documents: readonly Item[]): Promise<void> {
     const ids = new Set(documents.map((document) => document.id));
     const staleEntries = [...entriesById.values()].filter((entry) => !ids.has(entry.document.id));
     await mapInSlices(staleEntries, removeEntry);
@@ -81,10 +84,10 @@ export function createFoodIndex(): FoodIndex {
   }
 
   /** The entries that match every query term, each with the sum of its best match qualities. */
-  function findEntries(queryMatches: TermMatches[]): Map<IndexEntry, number> {
-    let qualitySums = new Map<IndexEntry, number>();
+  function findEntries(queryMatches: TermMatches[]): Map<Entry, number> {
+    let qualitySums = new Map<Entry, number>();
     queryMatches.forEach((matches, termIndex) => {
-      const nextSums = new Map<IndexEntry, number>();
+      const nextSums = new Map<Entry, number>();
       matches.forEach((quality, term) => {
         entriesByTerm.get(term)?.forEach((_relevance, entry) => {
           const previousSum = termIndex === 0 ? 0 : qualitySums.get(entry);
@@ -98,37 +101,37 @@ export function createFoodIndex(): FoodIndex {
   }
 
   /** Uses the relevance stored at indexing, since one letter can match half of the documents. */
-  function searchSingleTerm(matches: TermMatches): SearchResult[] {
-    const relevances = new Map<IndexEntry, number>();
+  function searchSingleTerm(matches: TermMatches): Result[] {
+    const relevances = new Map<Entry, number>();
     matches.forEach((quality, term) => {
       entriesByTerm.get(term)?.forEach((relevance, entry) => {
         relevances.set(entry, Math.max(quality * relevance, relevances.get(entry) ?? 0));
       });
     });
-    const results: SearchResult[] = [];
+    const results: Result[] = [];
     relevances.forEach((relevance, entry) => results.push(createResult(entry, relevance)));
     return results;
   }
 
-  function searchTerms(terms: string[], findMatches: typeof findTermMatches): SearchResult[] {
+  function searchTerms(terms: string[], findMatches: typeof findTermMatches): Result[] {
     const query = { terms, matches: terms.map((term) => findMatches(entriesByTerm, term)) };
     const [firstMatches] = query.matches;
     if (firstMatches && terms.length === 1) return searchSingleTerm(firstMatches);
 
-    const results: SearchResult[] = [];
+    const results: Result[] = [];
     findEntries(query.matches).forEach((qualitySum, entry) => {
       results.push(createResult(entry, calculateRelevance(entry.labels, qualitySum, query)));
     });
     return results;
   }
 
-  function searchSubstring(text: string): SearchResult[] {
+  function searchSubstring(text: string): Result[] {
     return [...entriesById.values()]
       .filter((entry) => entry.document.name.includes(text))
       .map((entry) => createResult(entry, 0));
   }
 
-  function findResults(query: string): SearchResult[] {
+  function findResults(query: string): Result[] {
     if (query === '') return [];
     const distinctTerms = [...new Set(tokenizeText(query))];
     const queryTerms = removeStopWords(distinctTerms).slice(0, MAX_QUERY_TERM_COUNT);
@@ -150,14 +153,17 @@ export function createFoodIndex(): FoodIndex {
       lastSync = lastSync.then(() => applyDocuments(documents));
       return lastSync;
     },
-    searchIds: (query) =>
+    searchDocuments: (query) =>
       findResults(query.trim())
         .sort(compareResults)
-        .map((result) => result.id),
+        .map((result) => result.document),
   };
 }
 
-function createEntry(document: SearchDocument, insertionIndex: number): IndexEntry {
+function createEntry<Item extends SearchDocument>(
+  document: Item,
+  insertionIndex: number,
+): IndexEntry<Item> {
   const { name, brand, aliases = [] } = document;
   const terms = new Set(tokenizeText([name, brand ?? '', ...aliases].join(' ')));
   return {
@@ -168,8 +174,11 @@ function createEntry(document: SearchDocument, insertionIndex: number): IndexEnt
   };
 }
 
-function createResult({ document, tieBreaker }: IndexEntry, relevance: number): SearchResult {
-  return { id: document.id, score: relevance + (document.boost ?? 0), tieBreaker };
+function createResult<Item extends SearchDocument>(
+  { document, tieBreaker }: IndexEntry<Item>,
+  relevance: number,
+): SearchResult<Item> {
+  return { document, score: relevance + (document.boost ?? 0), tieBreaker };
 }
 
 function compareResults(first: SearchResult, second: SearchResult): number {

@@ -161,3 +161,15 @@ test('a swiped recipe is deleted after a confirmation', async ({ page }) => {
   await pressDialogButton(page, 'Delete');
   await expect(getButton(page, 'Create your first recipe')).toBeVisible();
 });
+
+test('a new search closes a swiped row', async ({ page }) => {
+  await openApp(page, '/recipes', { recipes: [recipe, buildRecipe({ name: 'Soup' })] });
+  await fillFields(page, { Search: 'Roast' });
+  const getLeftEdge = async (name) => (await getButton(page, name).boundingBox()).x;
+  const closedLeftEdge = await getLeftEdge('Roast');
+  await swipeLeft(getButton(page, 'Roast'));
+  await expect(getButton(page, 'Delete Roast')).toBeVisible();
+
+  await fillFields(page, { Search: 'Soup' });
+  await expect.poll(() => getLeftEdge('Soup')).toBe(closedLeftEdge);
+});

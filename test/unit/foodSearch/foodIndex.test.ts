@@ -4,6 +4,10 @@ import { createFoodIndex } from '@/services/foodSearch/foodIndex';
 
 const createDocuments = (names) => names.map((name) => ({ id: name, name }));
 
+function searchIds(index, query) {
+  return index.searchDocuments(query).map(({ id }) => id);
+}
+
 async function createIndex(documents) {
   const index = createFoodIndex();
   await index.syncDocuments(documents);
@@ -11,7 +15,7 @@ async function createIndex(documents) {
 }
 
 async function searchNames(names, query) {
-  return (await createIndex(createDocuments(names))).searchIds(query);
+  return searchIds(await createIndex(createDocuments(names)), query);
 }
 
 /** Advances the clock by a second per reading, so that every item ends a time slice. */
@@ -68,7 +72,7 @@ describe('matching', () => {
       { id: '1', name: 'Milk', brand: 'Hillside' },
       { id: '2', name: 'Milk', brand: null },
     ]);
-    expect(index.searchIds('hillside milk')).toEqual(['1']);
+    expect(searchIds(index, 'hillside milk')).toEqual(['1']);
   });
 
   test('finds any document by its own name', async () => {
@@ -106,7 +110,7 @@ describe('ranking', () => {
       { id: '1', name: 'Spaghetti squash' },
       { id: '2', name: 'Pasta, enriched, cooked', aliases: ['spaghetti'] },
     ]);
-    expect(index.searchIds('spaghetti')).toEqual(['2', '1']);
+    expect(searchIds(index, 'spaghetti')).toEqual(['2', '1']);
   });
 
   test('adds the boost', async () => {
@@ -114,7 +118,7 @@ describe('ranking', () => {
       { id: '1', name: 'Oat oil' },
       { id: '2', name: 'Olive oil', boost: 1 },
     ]);
-    expect(index.searchIds('oil')).toEqual(['2', '1']);
+    expect(searchIds(index, 'oil')).toEqual(['2', '1']);
   });
 });
 
@@ -123,13 +127,13 @@ describe('syncDocuments', () => {
     const [whiteRice, brownRice] = createDocuments(['White rice', 'Brown rice']);
     const index = await createIndex([whiteRice, brownRice]);
     await index.syncDocuments([brownRice]);
-    expect(index.searchIds('rice')).toEqual(['Brown rice']);
+    expect(searchIds(index, 'rice')).toEqual(['Brown rice']);
   });
 
   test('replaces the terms of a changed document', async () => {
     const index = await createIndex([{ id: '1', name: 'Rice' }]);
     await index.syncDocuments([{ id: '1', name: 'Quinoa' }]);
-    expect([index.searchIds('rice'), index.searchIds('quinoa')]).toEqual([[], ['1']]);
+    expect([searchIds(index, 'rice'), searchIds(index, 'quinoa')]).toEqual([[], ['1']]);
   });
 
   test('does not reindex an unchanged document', async () => {
@@ -156,6 +160,6 @@ describe('syncDocuments', () => {
       index.syncDocuments(createDocuments(['White rice', 'Brown rice', 'Red rice'])),
       index.syncDocuments(createDocuments(['Wild rice'])),
     ]);
-    expect(index.searchIds('rice')).toEqual(['Wild rice']);
+    expect(searchIds(index, 'rice')).toEqual(['Wild rice']);
   });
 });

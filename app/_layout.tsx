@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import { ToastProvider } from '@/components/common/ToastProvider';
 import { FailureScreen } from '@/components/layout/FailureScreen';
+import { StoreLoadBoundary } from '@/components/layout/StoreLoadBoundary';
 import { useResourcePreload } from '@/components/layout/useResourcePreload';
 import { strings } from '@/constants/i18n';
 import { colors } from '@/constants/theme';
@@ -20,19 +21,26 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
   const hasStarted = useAppStartup();
-  useResourcePreload(hasStarted);
   const loadStatus = useAppStore((state) => state.loadStatus);
-  const loadData = useAppStore((state) => state.loadData);
+  const loadRecords = useAppStore((state) => state.loadRecords);
+  useResourcePreload(hasStarted && loadStatus === 'ready');
 
   if (!hasStarted) return null;
   if (loadStatus === 'failed' || loadStatus === 'newerVersion') {
-    return <FailureScreen {...strings.storage[loadStatus]} onRetry={loadData} />;
+    return <FailureScreen {...strings.storage[loadStatus]} onRetry={() => loadRecords('all')} />;
   }
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="light" />
       <ToastProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <StoreLoadBoundary allowsPartialData={route.name === '(tabs)'}>
+              {children}
+            </StoreLoadBoundary>
+          )}
+        />
       </ToastProvider>
     </ThemeProvider>
   );

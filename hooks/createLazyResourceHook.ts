@@ -7,22 +7,22 @@ export type LazyResource<Value> = ResourceState<Value> & { retry: () => void };
 /** Creates a hook that runs `loadValue` once, after the first mount, and shares its result. */
 export function createLazyResourceHook<Value>(loadValue: () => Promise<Value>) {
   const listeners = new Set<() => void>();
-  let resource: LazyResource<Value> = { value: null, hasFailed: false, retry: startLoading };
-  let isLoading = false;
+  let resource: LazyResource<Value> = { value: null, hasFailed: false, retry: loadResource };
+  let activeLoad: Promise<void> | null = null;
 
   function setState(state: ResourceState<Value>) {
-    isLoading = false;
+    activeLoad = null;
     resource = { ...resource, ...state };
     listeners.forEach((listener) => listener());
   }
 
-  function startLoading() {
-    if (isLoading || resource.value !== null) return;
-    isLoading = true;
-    loadValue().then(
+  async function loadResource() {
+    if (resource.value !== null) return;
+    activeLoad ??= loadValue().then(
       (value) => setState({ value, hasFailed: false }),
       () => setState({ value: null, hasFailed: true }),
     );
+    await activeLoad;
   }
 
   function subscribeToResource(listener: () => void) {
@@ -31,9 +31,9 @@ export function createLazyResourceHook<Value>(loadValue: () => Promise<Value>) {
   }
 
   function useLazyResource(): LazyResource<Value> {
-    useEffect(startLoading, []);
+    useEffect(() => void loadResource(), []);
     return useSyncExternalStore(subscribeToResource, () => resource);
   }
 
-  return Object.assign(useLazyResource, { preload: startLoading });
+  return Object.assign(useLazyResource, { preload: loadResource });
 }

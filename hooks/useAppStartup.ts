@@ -10,6 +10,8 @@ import { fileTransfer } from '@/services/files/fileTransfer';
 import { subscribeToExternalWrites } from '@/store/persistence/platformStorage';
 import { useAppStore } from '@/store/useAppStore';
 
+import { useEffectAfterPaint } from './useEffectAfterPaint';
+
 const FONT_SOURCES = {
   [fonts.regular]: PlusJakartaSans_500Medium,
   [fonts.bold]: PlusJakartaSans_700Bold,
@@ -18,15 +20,19 @@ const FONT_SOURCES = {
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Loads the fonts and the stored data. Returns true once both attempts have finished. */
+function loadRemainingRecords() {
+  void useAppStore.getState().loadRecords('remaining');
+}
+
+/** Loads the fonts and the stored data. Returns true once the first screen has what it needs. */
 export function useAppStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isStoreLoading = useAppStore((state) => state.loadStatus === 'loading');
   const hasStarted = (areFontsLoaded || fontError !== null) && !isStoreLoading;
 
   useEffect(() => {
-    const { loadData, applyExternalWrites } = useAppStore.getState();
-    void loadData();
+    const { loadRecords, applyExternalWrites } = useAppStore.getState();
+    void loadRecords('body');
     fileTransfer.deleteTemporaryFiles();
     return subscribeToExternalWrites(applyExternalWrites);
   }, []);
@@ -34,6 +40,8 @@ export function useAppStartup(): boolean {
   useEffect(() => {
     if (hasStarted) SplashScreen.hide();
   }, [hasStarted]);
+
+  useEffectAfterPaint(hasStarted, loadRemainingRecords);
 
   return hasStarted;
 }

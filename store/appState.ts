@@ -1,6 +1,7 @@
 import type { StateCreator } from 'zustand';
 
 import type { JournalSlice } from './slices/journalSlice';
+import type { LoadSlice } from './slices/loadSlice';
 import type { ProductSlice } from './slices/productSlice';
 import type { ProfileSlice } from './slices/profileSlice';
 import type { RecipeSlice } from './slices/recipeSlice';
@@ -9,6 +10,7 @@ import type { TransferSlice } from './slices/transferSlice';
 import type { StoredData } from './storedData';
 
 export type AppState = StoredData &
+  LoadSlice &
   StorageSlice &
   ProfileSlice &
   JournalSlice &

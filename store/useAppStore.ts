@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { AppState } from './appState';
 import { createJournalSlice } from './slices/journalSlice';
+import { createLoadSlice } from './slices/loadSlice';
 import { createProductSlice } from './slices/productSlice';
 import { createProfileSlice } from './slices/profileSlice';
 import { createRecipeSlice } from './slices/recipeSlice';
@@ -11,6 +12,7 @@ import { createEmptyData } from './storedData';
 
 export const useAppStore = create<AppState>()((...storeArguments) => ({
   ...createEmptyData(),
+  ...createLoadSlice(...storeArguments),
   ...createStorageSlice(...storeArguments),
   ...createProfileSlice(...storeArguments),
   ...createJournalSlice(...storeArguments),

@@ -1,17 +1,25 @@
-import { TabList, Tabs, TabSlot, TabTrigger } from 'expo-router/ui';
+import { TabList, Tabs, TabTrigger, type UseTabsOptions } from 'expo-router/ui';
 import { StyleSheet } from 'react-native';
 
+import { PreloadingTabSlot } from '@/components/layout/PreloadingTabSlot';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { StoreLoadBoundary } from '@/components/layout/StoreLoadBoundary';
 import { TabButton } from '@/components/layout/TabButton';
 import { UnreadableRecordsAlert } from '@/components/layout/UnreadableRecordsAlert';
 import { WriteFailureAlert } from '@/components/layout/WriteFailureAlert';
 import { TAB_NAMES, TABS } from '@/constants/tabs';
 import { sizes, space } from '@/constants/theme';
 
+const TAB_OPTIONS: UseTabsOptions = {
+  screenLayout: ({ route, children }) => (
+    <StoreLoadBoundary allowsPartialData={route.name === 'index'}>{children}</StoreLoadBoundary>
+  ),
+};
+
 export default function TabsLayout() {
   return (
     <ScreenFrame>
-      <Tabs style={styles.fill}>
+      <Tabs options={TAB_OPTIONS} style={styles.fill}>
         <TabList role="tablist" style={styles.tabList}>
           {TAB_NAMES.map((tab) => (
             <TabTrigger key={tab} name={tab} href={TABS[tab].href} asChild>
@@ -21,7 +29,7 @@ export default function TabsLayout() {
         </TabList>
         <WriteFailureAlert />
         <UnreadableRecordsAlert />
-        <TabSlot style={styles.fill} />
+        <PreloadingTabSlot style={styles.fill} />
       </Tabs>
     </ScreenFrame>
   );

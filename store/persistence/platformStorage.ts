@@ -1,4 +1,4 @@
-import type { StoredPair } from './readRecords';
+import type { StoredPair } from './parseRecords';
 
 /** Receives null when the whole storage was cleared. */
 export type ExternalWriteListener = (pairs: StoredPair[] | null) => void;

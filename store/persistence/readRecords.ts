@@ -1,54 +1,35 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createEmptyData, type StoredData } from '../storedData';
-import { deserializeRecord } from './recordFormat';
-import { isRecordKey, parseRecordKey, type RecordAddress } from './recordKeys';
+import { mapInSlices } from '@/domain/timeSlices';
 
-/** `rawValue` is null when the storage could not return the value. */
-export type UnreadableRecord = { key: string; rawValue: string | null };
+import { createEmptyData } from '../storedData';
+import {
+  createReadResult,
+  parseStoredPair,
+  type ReadResult,
+  type StoredPair,
+} from './parseRecords';
+import { isBodyRecordKey, isRecordKey } from './recordKeys';
 
-/** A null value means that the key does not exist. */
-export type StoredPair = readonly [key: string, rawValue: string | null];
+/** "body" is the profile and the journal. "remaining" is every other record. */
+export type RecordGroup = 'body' | 'remaining' | 'all';
 
-export type ReadResult = {
-  patch: Partial<StoredData>;
-  unreadableRecords: UnreadableRecord[];
-  hasNewerVersion: boolean;
+const KEY_FILTERS: Record<RecordGroup, (key: string) => boolean> = {
+  body: isBodyRecordKey,
+  remaining: (key) => isRecordKey(key) && !isBodyRecordKey(key),
+  all: isRecordKey,
 };
 
-/** Parses `pairs` into a patch that brings `data` up to date with them. */
-export function parseStoredPairs(data: StoredData, pairs: readonly StoredPair[]): ReadResult {
-  const singletons: Record<string, object | null> = {};
-  const collections: Record<string, Record<string, object>> = {};
-  const unreadableRecords: UnreadableRecord[] = [];
-  let hasNewerVersion = false;
-
-  function setRecord({ name, id }: RecordAddress, record: object | null) {
-    if (id === null) {
-      singletons[name] = record ?? createEmptyData()[name];
-      return;
-    }
-    const collection = (collections[name] ??= { ...data[name] });
-    if (record === null) delete collection[id];
-    else collection[id] = record;
-  }
-
-  for (const [key, rawValue] of pairs) {
-    const address = parseRecordKey(key);
-    if (address === null) continue;
-
-    const record = rawValue === null ? null : deserializeRecord(address, rawValue);
-    if (record === 'newerVersion') hasNewerVersion = true;
-    else if (record === 'unreadable') unreadableRecords.push({ key, rawValue });
-    else setRecord(address, record);
-  }
-  return { patch: { ...singletons, ...collections }, unreadableRecords, hasNewerVersion };
+function createEmptyGroup(group: RecordGroup): ReadResult['patch'] {
+  const all = createEmptyData();
+  const { profile, entries, ...remaining } = all;
+  return { body: { profile, entries }, remaining, all }[group];
 }
 
 async function readPairs(keys: string[]) {
   try {
     return { pairs: await AsyncStorage.multiGet(keys), failedKeys: [] };
-  } catch (batchError) {
+  } catch {
     // One unreadable value (over 2 MB on Android) fails the whole batch, so read each key alone.
     const pairs: StoredPair[] = [];
     const failedKeys: string[] = [];
@@ -58,19 +39,24 @@ async function readPairs(keys: string[]) {
       if (rawValue === null) failedKeys.push(key);
       else pairs.push([key, rawValue]);
     }
-    if (pairs.length === 0) throw batchError;
     return { pairs, failedKeys };
   }
 }
 
-/** Rejects when the storage itself cannot be read. */
-export async function readAllRecords(): Promise<ReadResult> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(isRecordKey);
-  const { pairs, failedKeys } = await readPairs(keys);
-  const emptyData = createEmptyData();
-  const result = parseStoredPairs(emptyData, pairs);
+/** Returns a patch that replaces all of `group`. Rejects when the storage itself cannot be read. */
+export async function readRecords(group: RecordGroup): Promise<ReadResult> {
+  const keys = await AsyncStorage.getAllKeys();
+  const { pairs, failedKeys } = await readPairs(keys.filter(KEY_FILTERS[group]));
+  if (failedKeys.length > 0 && failedKeys.length === keys.filter(isRecordKey).length) {
+    throw new Error(`AsyncStorage failed to read all ${failedKeys.length} records.`);
+  }
+
+  // The remaining records load while the first screen is in use, so they must not block input.
+  const parsedPairs =
+    group === 'remaining' ? await mapInSlices(pairs, parseStoredPair) : pairs.map(parseStoredPair);
+  const result = createReadResult(createEmptyData(), parsedPairs);
   return {
-    patch: { ...emptyData, ...result.patch },
+    patch: { ...createEmptyGroup(group), ...result.patch },
     unreadableRecords: [
       ...result.unreadableRecords,
       ...failedKeys.map((key) => ({ key, rawValue: null })),

@@ -17,6 +17,14 @@ export function isRecordKey(key: string): boolean {
   return key.startsWith(KEY_PREFIX) && !key.startsWith(QUARANTINE_PREFIX);
 }
 
+const PROFILE_KEY = `${KEY_PREFIX}profile`;
+const ENTRY_KEY_PREFIX = `${KEY_PREFIX}entries/`;
+
+/** True for the profile and the journal entries, which are all that the first screen reads. */
+export function isBodyRecordKey(key: string): boolean {
+  return key === PROFILE_KEY || key.startsWith(ENTRY_KEY_PREFIX);
+}
+
 export function formatRecordKey({ name, id }: RecordAddress): string {
   return id === null ? `${KEY_PREFIX}${name}` : `${KEY_PREFIX}${name}/${id}`;
 }

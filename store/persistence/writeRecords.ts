@@ -4,7 +4,7 @@ import { yieldToEventLoop } from '@/domain/timeSlices';
 
 import type { StoredData } from '../storedData';
 import type { ChangeSet } from './changeSet';
-import type { UnreadableRecord } from './readRecords';
+import type { UnreadableRecord } from './parseRecords';
 import { serializeRecord } from './recordFormat';
 import { getRecordByKey, KEY_PREFIX, QUARANTINE_PREFIX } from './recordKeys';
 

@@ -2,13 +2,8 @@ import isEqual from 'fast-deep-equal';
 
 import type { SliceCreator } from '../appState';
 import { createChangeSet, type ChangeSet } from '../persistence/changeSet';
+import type { UnreadableRecord } from '../persistence/parseRecords';
 import { requestPersistentStorage } from '../persistence/platformStorage';
-import {
-  parseStoredPairs,
-  readAllRecords,
-  type StoredPair,
-  type UnreadableRecord,
-} from '../persistence/readRecords';
 import {
   flushStorage,
   quarantineRecords,
@@ -22,11 +17,7 @@ type WriteTask = () => Promise<void>;
 
 /** Every action that writes resolves to false when the write failed and awaits a retry. */
 export type StorageSlice = {
-  loadStatus: 'loading' | 'ready' | 'failed' | 'newerVersion';
-  unreadableRecords: UnreadableRecord[];
   failedWrites: WriteTask[];
-  loadData: () => Promise<void>;
-  applyExternalWrites: (pairs: StoredPair[] | null) => void;
   commitPatch: (patch: Partial<StoredData>, onProgress?: ProgressListener) => Promise<boolean>;
   retryFailedWrites: () => Promise<boolean>;
   eraseAllData: () => Promise<boolean>;
@@ -69,30 +60,7 @@ export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
   }
 
   return {
-    loadStatus: 'loading',
-    unreadableRecords: [],
     failedWrites: [],
-
-    async loadData() {
-      waitingChangeSet = null;
-      try {
-        const { patch, unreadableRecords, hasNewerVersion } = await readAllRecords();
-        const loadStatus = hasNewerVersion ? 'newerVersion' : 'ready';
-        set({ ...patch, unreadableRecords, loadStatus });
-      } catch {
-        set({ loadStatus: 'failed' });
-      }
-    },
-
-    applyExternalWrites(pairs) {
-      if (pairs === null) {
-        void get().loadData();
-        return;
-      }
-      const { patch, unreadableRecords, hasNewerVersion } = parseStoredPairs(get(), pairs);
-      set({ ...patch, unreadableRecords: [...get().unreadableRecords, ...unreadableRecords] });
-      if (hasNewerVersion) set({ loadStatus: 'newerVersion' });
-    },
 
     async commitPatch(patch, onProgress) {
       if (get().loadStatus !== 'ready') return false;

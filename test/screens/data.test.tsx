@@ -102,7 +102,7 @@ test('a restore that is interrupted is completed by a second one', async () => {
   await pressControl('Restore backup');
   expect(storedItems.size).toBe(2);
 
-  await act(() => useAppStore.getState().loadData());
+  await act(() => useAppStore.getState().loadRecords('all'));
   await chooseFile('Restore', JSON.stringify(backup));
   await pressControl('Restore backup');
   expect(storedItems.size).toBe(BACKUP_RECORD_COUNT);

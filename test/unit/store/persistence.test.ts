@@ -16,7 +16,7 @@ const { getState } = useAppStore;
 async function launchStore(items = {}) {
   for (const [key, value] of Object.entries(items)) storedItems.set(key, value);
   useAppStore.setState(useAppStore.getInitialState(), true);
-  await getState().loadData();
+  await getState().loadRecords('all');
   return getState();
 }
 
@@ -100,7 +100,7 @@ describe('a read that throws at launch', () => {
     const failure = injectFailure('getAllKeys');
     await launchStore(createStorageItems({ entries: [entry] }));
     failure.mockRestore();
-    await getState().loadData();
+    await getState().loadRecords('all');
     expect(getState()).toMatchObject({ loadStatus: 'ready', entries: { [entry.id]: entry } });
   });
 });

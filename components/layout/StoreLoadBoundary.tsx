@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LoadingState } from '@/components/common/LoadingState';
+import { strings } from '@/constants/i18n';
+import { useAppStore } from '@/store/useAppStore';
+
+type StoreLoadBoundaryProps = {
+  /** True for a screen that reads only the profile and the journal, and writes nothing. */
+  allowsPartialData: boolean;
+  children: ReactNode;
+};
+
+/** Mounts a screen only once its records are loaded, so that it never shows or saves part of them. */
+export function StoreLoadBoundary({ allowsPartialData, children }: StoreLoadBoundaryProps) {
+  const canMount = useAppStore((state) => allowsPartialData || state.loadStatus === 'ready');
+  if (canMount) return children;
+  return (
+    <View style={styles.center}>
+      <LoadingState label={strings.common.loading} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ center: { flex: 1, justifyContent: 'center' } });

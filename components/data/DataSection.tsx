@@ -74,6 +74,13 @@ export function DataSection() {
           onCancel={closeOverlay}
         />
       )}
+      {overlay?.kind === 'backupConfirmation' && (
+        <ConfirmDialog
+          {...data.backup.confirmation}
+          onConfirm={actions.confirmBackup}
+          onCancel={closeOverlay}
+        />
+      )}
       {overlay?.kind === 'erase' && (
         <EraseDialog
           hasBackup={lastBackupAt !== null}

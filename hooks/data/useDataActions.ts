@@ -15,14 +15,18 @@ import { useExclusiveTask } from './useExclusiveTask';
 export type DataOverlay =
   | { kind: 'failure'; title: string; message: string }
   | { kind: 'restore'; backup: Backup }
+  | { kind: 'backupConfirmation' }
   | { kind: 'erase' };
 
 const { data } = strings;
 
-async function shareBackup(): Promise<void> {
+async function shareBackup(): Promise<DataOverlay | null> {
   const text = formatBackup(getUserData(useAppStore.getState()), getTimestamp());
-  await fileTransfer.shareTextFile(data.backup.fileName(getToday()), 'json', text);
+  const outcome = await fileTransfer.shareTextFile(data.backup.fileName(getToday()), 'json', text);
+  if (outcome === 'unknown') return { kind: 'backupConfirmation' };
+
   await useAppStore.getState().recordBackup();
+  return null;
 }
 
 async function shareJournal(): Promise<void> {
@@ -55,6 +59,11 @@ export function useDataActions() {
     setOverlay({ kind: 'failure', ...data.shareFailed });
   }
 
+  function confirmBackup() {
+    setOverlay(null);
+    void useAppStore.getState().recordBackup();
+  }
+
   function confirmErase() {
     setOverlay(null);
     fileTransfer.deleteTemporaryFiles();
@@ -64,7 +73,9 @@ export function useDataActions() {
   return {
     overlay,
     closeOverlay: () => setOverlay(null),
-    createBackup: () => runExclusively(shareBackup).catch(showShareFailure),
+    createBackup: () =>
+      runExclusively(async () => setOverlay(await shareBackup())).catch(showShareFailure),
+    confirmBackup,
     exportJournal: () => runExclusively(shareJournal).catch(showShareFailure),
     chooseBackup: () => runExclusively(async () => setOverlay(await pickBackup())),
     requestErase: () => setOverlay({ kind: 'erase' }),

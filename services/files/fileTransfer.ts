@@ -9,6 +9,7 @@ import {
   type FileExtension,
   type FileTransfer,
   type PickResult,
+  type ShareOutcome,
 } from './textFile';
 
 const SHARE_DIRECTORY_NAME = 'SharedFiles';
@@ -59,7 +60,7 @@ async function shareTextFile(
   baseName: string,
   extension: FileExtension,
   text: string,
-): Promise<void> {
+): Promise<ShareOutcome> {
   clearTimeout(deletionTimer);
   try {
     const file = new File(Paths.cache, SHARE_DIRECTORY_NAME, `${baseName}.${extension}`);
@@ -67,6 +68,7 @@ async function shareTextFile(
     file.write(text);
     const { mimeType, uti } = FILE_TYPES[extension];
     await shareAsync(file.uri, { mimeType, UTI: uti });
+    return 'unknown';
   } finally {
     if (Platform.OS === 'android') {
       deletionTimer = setTimeout(deleteSharedFiles, ANDROID_SHARE_RETENTION_MS);

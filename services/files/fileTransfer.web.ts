@@ -6,6 +6,7 @@ import {
   type FileExtension,
   type FileTransfer,
   type PickResult,
+  type ShareOutcome,
 } from './textFile';
 
 // Safari reads the object URL only after the user has confirmed the download.
@@ -33,13 +34,14 @@ async function shareTextFile(
   baseName: string,
   extension: FileExtension,
   text: string,
-): Promise<void> {
+): Promise<ShareOutcome> {
   const url = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[extension].mimeType }));
   const link = document.createElement('a');
   link.href = url;
   link.download = `${baseName}.${extension}`;
   link.click();
   setTimeout(() => URL.revokeObjectURL(url), OBJECT_URL_LIFETIME_MS);
+  return 'downloaded';
 }
 
 function deleteTemporaryFiles(): void {

@@ -15,11 +15,18 @@ export type PickResult =
   | { status: 'cancelled' }
   | { status: 'failed'; error: FileError };
 
+/** "unknown": a share sheet does not report whether the user cancelled it. */
+export type ShareOutcome = 'downloaded' | 'unknown';
+
 /** The platform's way of exchanging files with the user. */
 export type FileTransfer = {
   pickTextFile: () => Promise<PickResult>;
   /** Rejects if the file could not be created or shared. */
-  shareTextFile: (baseName: string, extension: FileExtension, text: string) => Promise<void>;
+  shareTextFile: (
+    baseName: string,
+    extension: FileExtension,
+    text: string,
+  ) => Promise<ShareOutcome>;
   /** Deletes every copy that picking or sharing left in the app's cache. */
   deleteTemporaryFiles: () => void;
 };

@@ -54,7 +54,16 @@ test('Back up shares every record as a JSON file', async () => {
   await pressControl('Back up');
 
   expect(JSON.parse(sharedText)).toEqual({ ...backup, createdAt: expect.any(String) });
-  expect(screen.getByText(/^Last backup/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Yes, I saved it', /^Last backup/],
+  ['Not this time', 'No backup yet'],
+])('answering "%s" after the share sheet shows %s', async (answer, expectedStatus) => {
+  await renderApp('/profile', backup);
+  await pressControl('Back up');
+  await pressControl(answer);
+  expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
 });
 
 test('a double tap on Back up opens one share sheet', async () => {
@@ -85,7 +94,7 @@ test('a shared file is deleted at once on iOS and after ten minutes on Android',
 
 test('erasing deletes a shared file at once', async () => {
   await renderApp('/profile', backup);
-  await pressControl('Back up');
+  await pressControl('Export journal');
   await pressControl('Erase all data');
   await pressControl('', 'checkbox');
   await pressControl('Erase everything');

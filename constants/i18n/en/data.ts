@@ -163,6 +163,12 @@ export const data = {
     never: 'No backup yet',
     lastBackup: (date: string) => `Last backup ${date}`,
     fileName: (date: string) => `tapespoon-backup-${date}`,
+    confirmation: {
+      title: 'Did you save the backup?',
+      message: 'It is safest somewhere other than this phone.',
+      confirmLabel: 'Yes, I saved it',
+      cancelLabel: 'Not this time',
+    },
   },
   export: {
     title: 'Export journal',

@@ -89,6 +89,7 @@ export const sizes = {
   hubCard: 100,
   chartHeight: 176,
   washHeight: 440,
+  minScreenWidth: 320,
   compactScreenWidth: 360,
   dialogMaxWidth: 420,
   contentMaxWidth: 480,

@@ -21,6 +21,8 @@ export function useLayoutMetrics() {
   return {
     columnStyle,
     isCompact,
+    /** The text has less room than on the narrowest phone, so columns must stack. */
+    hasLargeText: width / fontScale < sizes.minScreenWidth,
     isWide: width >= sizes.contentMaxWidth,
     cardPadding: isCompact ? space.md : space.lg,
   };

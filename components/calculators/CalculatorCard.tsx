@@ -13,6 +13,7 @@ import { Quantity } from '@/components/common/Quantity';
 import { TapeTicks } from '@/components/common/TapeTicks';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radii, sizes, space } from '@/constants/theme';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { CategoryBadge } from './CategoryBadge';
 
@@ -26,9 +27,10 @@ type CalculatorCardProps = {
 };
 
 export function CalculatorCard({ href, icon, title, description, reading }: CalculatorCardProps) {
+  const { hasLargeText } = useLayoutMetrics();
   return (
     <Touchable onPress={() => router.navigate(href)} style={[cardSurfaceStyle, styles.card]}>
-      <Row style={styles.content}>
+      <Row isWrapping={hasLargeText} style={styles.content}>
         <IconTile icon={icon} />
         <Column isFlexible>
           <AppText variant="subheading">{title}</AppText>
@@ -37,7 +39,7 @@ export function CalculatorCard({ href, icon, title, description, reading }: Calc
           </AppText>
         </Column>
         {reading ? (
-          <Column gap="hair" style={styles.reading}>
+          <Column gap="hair" style={hasLargeText ? styles.stackedReading : styles.reading}>
             <Quantity variant="title" value={reading.value} unit={reading.unit} />
             {reading.scale && <CategoryBadge category={reading.scale.category} />}
             {reading.label !== undefined && <Badge label={reading.label} tone="accent" />}
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
   },
   scale: { paddingHorizontal: space.md, paddingBottom: space.xs },
   reading: { alignItems: 'flex-end', maxWidth: '50%' },
+  stackedReading: { alignItems: 'flex-start', width: '100%', paddingBottom: space.xs },
 });

@@ -7,6 +7,7 @@ import { formatMetric, formatMetricDifference } from '@/constants/i18n/formatMet
 import { colors, sizes, space, type ColorName } from '@/constants/theme';
 import { compareMetric, type EntryPair } from '@/domain/entryComparison';
 import type { JournalMetric } from '@/domain/journalMetrics';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { selectMetricContext } from '@/store/selectors';
 import { useAppStore } from '@/store/useAppStore';
 
@@ -20,13 +21,14 @@ function getDifferenceColor(difference: number | null): ColorName {
 export function MetricComparisonRow({ pair, metric }: MetricComparisonRowProps) {
   const context = useAppStore(selectMetricContext);
   const goal = useAppStore((state) => state.profile?.goal);
+  const { hasLargeText } = useLayoutMetrics();
   const { before, after, difference } = compareMetric(pair, metric, context);
   const isTowardGoal = metric === 'weightKg' && goal === 'gain' && (difference ?? 0) > 0;
 
   return (
     <Column accessible testID={`comparison-${metric}`} style={styles.row}>
-      <Row gap="xxs">
-        <AppText variant="captionBold" style={styles.label}>
+      <Row gap="xxs" isWrapping={hasLargeText}>
+        <AppText variant="captionBold" style={hasLargeText ? styles.stackedLabel : styles.label}>
           {strings.journal.metrics[metric]}
         </AppText>
         <AppText variant="caption" color="textFaint" style={styles.value}>
@@ -51,6 +53,7 @@ export function MetricComparisonRow({ pair, metric }: MetricComparisonRowProps) 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, borderTopWidth: sizes.border, borderTopColor: colors.border },
   label: { flex: 1 },
+  stackedLabel: { width: '100%' },
   value: { flex: 1, textAlign: 'right' },
   difference: { flex: 1.25, textAlign: 'right' },
   goal: { textAlign: 'right' },

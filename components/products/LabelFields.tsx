@@ -15,6 +15,7 @@ import { NUMBER_RULES } from '@/domain/numberRules';
 import { isOptionalNutrient, NUTRIENTS, type Nutrient } from '@/domain/nutrients';
 import type { ProductInput } from '@/domain/productInput';
 import { findValueWarning } from '@/domain/valueWarnings';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { formatNutrientLimit, getNutrientError } from './labelErrors';
 
@@ -40,6 +41,7 @@ export function LabelFields({
   onChangeBasis,
 }: LabelFieldsProps) {
   const setCappedNutrients = useController({ control, name: 'cappedNutrients' }).field.onChange;
+  const { hasLargeText } = useLayoutMetrics();
   const text = strings.products.form;
   const { gramUnit, labels } = strings.nutrients;
   const nearLimitNutrients = NUTRIENTS.filter(
@@ -68,7 +70,7 @@ export function LabelFields({
         />
       )}
       {FIELD_ROWS.map((rowNutrients) => (
-        <Row key={rowNutrients[0]} align="start">
+        <Row key={rowNutrients[0]} align="start" isWrapping={hasLargeText}>
           {rowNutrients.map((nutrient) => (
             <FormTextField
               key={nutrient}
@@ -83,7 +85,7 @@ export function LabelFields({
                   : undefined
               }
               isNumeric
-              style={styles.field}
+              style={hasLargeText ? styles.stackedField : styles.field}
               getError={() => getNutrientError(nutrient, input, label)}
             />
           ))}
@@ -103,4 +105,4 @@ export function LabelFields({
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 } });
+const styles = StyleSheet.create({ field: { flex: 1 }, stackedField: { width: '100%' } });

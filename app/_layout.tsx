@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import { ToastProvider } from '@/components/common/ToastProvider';
 import { FailureScreen } from '@/components/layout/FailureScreen';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StoreLoadBoundary } from '@/components/layout/StoreLoadBoundary';
 import { useResourcePreload } from '@/components/layout/useResourcePreload';
 import { strings } from '@/constants/i18n';
@@ -36,7 +37,7 @@ export default function RootLayout() {
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) => (
-            <StoreLoadBoundary allowsPartialData={route.name === '(tabs)'}>
+            <StoreLoadBoundary allowsPartialData={route.name === '(tabs)'} frame={ScreenFrame}>
               {children}
             </StoreLoadBoundary>
           )}

@@ -18,12 +18,15 @@ export function useLayoutMetrics() {
   };
   // Large system text leaves as little room as a narrow screen does.
   const isCompact = width / fontScale < sizes.compactScreenWidth;
+  const cardPadding = isCompact ? space.md : space.lg;
+  const cardWidth = Math.min(width - 2 * gutter, sizes.contentMaxWidth);
   return {
     columnStyle,
     isCompact,
     /** The text has less room than on the narrowest phone, so columns must stack. */
     hasLargeText: width / fontScale < sizes.minScreenWidth,
     isWide: width >= sizes.contentMaxWidth,
-    cardPadding: isCompact ? space.md : space.lg,
+    cardPadding,
+    cardContentWidth: cardWidth - 2 * (cardPadding + sizes.border),
   };
 }

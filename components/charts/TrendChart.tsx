@@ -4,6 +4,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 
 import { colors } from '@/constants/theme';
 import type { TrendPoint } from '@/domain/trend';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { ChartAxes } from './ChartAxes';
 import { CHART_HEIGHT, CHART_MARGIN, createTrendGeometry, findNearestPoint } from './trendGeometry';
@@ -15,11 +16,11 @@ type TrendChartProps = {
   onSelectDay: (epochDay: number) => void;
 };
 
-const INITIAL_WIDTH = 316;
 const MAX_SPARSE_POINT_COUNT = 45;
 
 export function TrendChart({ points, selectedPoint, description, onSelectDay }: TrendChartProps) {
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { cardContentWidth } = useLayoutMetrics();
+  const [width, setWidth] = useState(cardContentWidth);
   const geometry = useMemo(() => createTrendGeometry(points, width), [points, width]);
   const selectedX = geometry.dayScale(selectedPoint.epochDay);
   const isSparse = points.length <= MAX_SPARSE_POINT_COUNT;

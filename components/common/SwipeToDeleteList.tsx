@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { Platform, StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
-import { useScrollProps } from '@/components/layout/ScrollContent';
+import { useListProps } from '@/components/layout/useListProps';
 import { colors, radii, sizes, space } from '@/constants/theme';
 
 import { cardSurfaceStyle } from './Card';
@@ -41,17 +41,21 @@ export function SwipeToDeleteList<Item extends { id: string }>(
   // An open row must not offer to delete an item that has taken its key.
   useEffect(() => listRef.current?.closeAllOpenRows(), [props.items]);
 
+  function removeDeleteButton(closedKey: string) {
+    // A new swipe interrupts the closing animation, which then also reports the row as closed.
+    if (!isSwipingRef.current) setSwipedKey((key) => (key === closedKey ? null : key));
+  }
+
   return (
     <SwipeListView
       ref={listRef}
-      {...useScrollProps(space.xs)}
+      {...useListProps()}
       data={props.items}
       extraData={swipedKey}
       keyExtractor={getKey}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.emptyState}
       initialNumToRender={props.initialRowCount}
-      windowSize={3}
       disableRightSwipe
       rightOpenValue={-(ACTION_WIDTH + space.xs)}
       disableHiddenLayoutCalculation
@@ -61,6 +65,7 @@ export function SwipeToDeleteList<Item extends { id: string }>(
         isSwipingRef.current = true;
         setSwipedKey(key);
       }}
+      onRowDidClose={removeDeleteButton}
       // Releasing a mouse drag also presses the row, in the same task as this event.
       swipeGestureEnded={() => setTimeout(() => (isSwipingRef.current = false))}
       renderItem={({ item, index }) => (

@@ -3,10 +3,9 @@ import { FlatList } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { SelectableRow } from '@/components/common/SelectableRow';
 import { FullScreenModal } from '@/components/layout/FullScreenModal';
-import { useScrollProps } from '@/components/layout/ScrollContent';
+import { useListProps } from '@/components/layout/useListProps';
 import { strings } from '@/constants/i18n';
 import { formatLongDate, formatMeasurement } from '@/constants/i18n/format';
-import { space } from '@/constants/theme';
 import { hasTapeMeasurement, type JournalEntry } from '@/domain/journalEntry';
 import { selectUnitSystem } from '@/store/selectors';
 import { useAppStore } from '@/store/useAppStore';
@@ -24,9 +23,8 @@ export function EntryPicker({ entries, selectedId, onPick, onClose }: EntryPicke
   return (
     <FullScreenModal title={pickerTitle} onClose={onClose}>
       <FlatList
-        {...useScrollProps(space.xs)}
+        {...useListProps()}
         data={entries}
-        windowSize={7}
         renderItem={({ item: entry }) => (
           <SelectableRow
             role="radio"

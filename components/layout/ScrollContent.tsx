@@ -7,7 +7,7 @@ import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 type ScrollContentProps = ScrollViewProps & { ref?: Ref<ScrollView> };
 
 /** The props that a ScrollView or a list needs to act as the body of a screen. */
-export function useScrollProps(gap: number): ScrollViewProps {
+export function useScrollProps(gap = 0): ScrollViewProps {
   const { columnStyle } = useLayoutMetrics();
   return {
     style: styles.scroll,

@@ -1,11 +1,10 @@
 import { memo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { useScrollProps } from '@/components/layout/ScrollContent';
+import { useListProps } from '@/components/layout/useListProps';
 import { strings } from '@/constants/i18n';
-import { space } from '@/constants/theme';
 import type { BasicFood, Product } from '@/domain/food';
 import type { OnlineProduct } from '@/domain/onlineProduct';
 
@@ -80,17 +79,13 @@ export function FoodList({ query, sections, header, footer, handlers }: FoodList
 
   return (
     <FlatList
-      {...useScrollProps(space.xs)}
+      {...useListProps()}
       data={items}
       // Rows hold no state, so index keys let each keystroke update them instead of remounting.
       keyExtractor={(_, index) => String(index)}
       renderItem={renderItem}
-      windowSize={3}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
     />
   );
 }
-
-const styles = StyleSheet.create({ footer: { flexGrow: 1, gap: space.xs } });

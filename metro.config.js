@@ -9,4 +9,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// One kind of quote throughout the bundle compresses better.
+config.transformer.minifierConfig.output.quote_style = 1;
+
 module.exports = config;

@@ -11,11 +11,16 @@ export type LoadSlice = {
   /** "partial": only the profile and the journal are loaded. Nothing is written unless "ready". */
   loadStatus: 'loading' | 'partial' | 'ready' | 'failed' | 'newerVersion';
   unreadableRecords: UnreadableRecord[];
-  /** Call it with "all", or with "body" and then, if the status is "partial", with "remaining". */
+  /** Call it with "body" and then "remaining", which each load once. "all" always reloads. */
   loadRecords: (group: RecordGroup) => Promise<void>;
   /** Receives null when the whole storage was cleared. */
   applyExternalWrites: (pairs: StoredPair[] | null) => Promise<void>;
 };
+
+const LOAD_STAGES = {
+  body: { statusBefore: 'loading', statusAfter: 'partial' },
+  remaining: { statusBefore: 'partial', statusAfter: 'ready' },
+} as const;
 
 export const createLoadSlice: SliceCreator<LoadSlice> = (set, get) => {
   let lastRead = Promise.resolve();
@@ -26,18 +31,19 @@ export const createLoadSlice: SliceCreator<LoadSlice> = (set, get) => {
     return lastRead;
   }
 
-  async function loadGroup(group: RecordGroup): Promise<void> {
-    const { patch, unreadableRecords, hasNewerVersion } = await readRecords(group);
-    const hasFault = hasNewerVersion || unreadableRecords.length > 0;
-    // Only a read of every record can tell damaged records from a failing storage.
-    if (hasFault && group !== 'all') return loadGroup('all');
+  async function loadAllRecords(): Promise<void> {
+    const { patch, unreadableRecords, hasNewerVersion } = await readRecords('all');
+    set({ ...patch, unreadableRecords, loadStatus: hasNewerVersion ? 'newerVersion' : 'ready' });
+  }
 
-    const loadedStatus = group === 'body' ? 'partial' : 'ready';
-    set({
-      ...patch,
-      unreadableRecords,
-      loadStatus: hasNewerVersion ? 'newerVersion' : loadedStatus,
-    });
+  async function loadStage(group: keyof typeof LOAD_STAGES): Promise<void> {
+    const { statusBefore, statusAfter } = LOAD_STAGES[group];
+    if (get().loadStatus !== statusBefore) return;
+
+    const { patch, unreadableRecords, hasNewerVersion } = await readRecords(group);
+    // Only a read of every record can tell damaged records from a failing storage.
+    if (hasNewerVersion || unreadableRecords.length > 0) await loadAllRecords();
+    else set({ ...patch, loadStatus: statusAfter });
   }
 
   function applyPairs(pairs: StoredPair[]): void {
@@ -54,13 +60,9 @@ export const createLoadSlice: SliceCreator<LoadSlice> = (set, get) => {
     unreadableRecords: [],
 
     loadRecords: (group) =>
-      enqueueRead(async () => {
-        if (group !== 'remaining' || get().loadStatus === 'partial') await loadGroup(group);
-      }),
+      enqueueRead(() => (group === 'all' ? loadAllRecords() : loadStage(group))),
 
     applyExternalWrites: (pairs) =>
-      enqueueRead(() =>
-        pairs === null || get().loadStatus === 'partial' ? loadGroup('all') : applyPairs(pairs),
-      ),
+      enqueueRead(() => (pairs === null ? loadAllRecords() : applyPairs(pairs))),
   };
 };

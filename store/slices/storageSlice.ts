@@ -30,7 +30,10 @@ export const createStorageSlice: SliceCreator<StorageSlice> = (set, get) => {
 
   async function runWrite(task: WriteTask): Promise<boolean> {
     // Another tab may have stored a newer format since `task` was queued.
-    if (get().loadStatus !== 'ready') return false;
+    if (get().loadStatus !== 'ready') {
+      waitingChangeSet = null;
+      return false;
+    }
     try {
       await task();
       if (get().failedWrites.includes(task)) {

@@ -154,6 +154,16 @@ describe('data from a newer version', () => {
     expect((await launchStore(newerItems)).loadStatus).toBe('newerVersion');
   });
 
+  test('a write that it blocked does not block a later write of the same record', async () => {
+    const state = await launchStore();
+    const blockedWrite = state.saveEntry(entry);
+    useAppStore.setState({ loadStatus: 'newerVersion' });
+    await blockedWrite;
+    await state.loadRecords('all');
+    await state.saveEntry(entry);
+    expect((await launchStore()).entries).toEqual({ [entry.id]: entry });
+  });
+
   test.each(['saveProfile', 'eraseAllData'])('is not changed by %s', async (actionName) => {
     await (await launchStore(newerItems))[actionName](buildProfile());
     expect(Object.fromEntries(storedItems)).toEqual(newerItems);

@@ -79,6 +79,14 @@ describe('after both groups', () => {
     },
   );
 
+  test('starting again after a crash keeps a change that awaits a retry', async () => {
+    const state = await loadGroups(items, groups);
+    jest.spyOn(fakeAsyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    await state.saveEntry({ ...entry, weightKg: 79 });
+    await state.loadRecords('body');
+    expect(getState().entries[entry.id].weightKg).toBe(79);
+  });
+
   test('a storage that starts to fail between the groups fails the load', async () => {
     await loadGroups(items, ['body']);
     jest.spyOn(fakeAsyncStorage, 'getItem').mockRejectedValue(new Error('getItem failed'));

@@ -17,22 +17,22 @@ export function useRecipeDraft(id: string) {
   const uneditedDraft = useMemo(() => createDraft(id, recipe), [id, recipe]);
 
   // Reading the store at call time keeps the handlers that use it stable between keystrokes.
-  const getDraft = useCallback(
-    () => useAppStore.getState().drafts[id] ?? uneditedDraft,
-    [id, uneditedDraft],
-  );
+  const getDraft = useCallback(() => {
+    const { drafts, recipes } = useAppStore.getState();
+    return drafts[id] ?? createDraft(id, recipes[id]);
+  }, [id]);
 
   const updateDraft = useCallback<DraftUpdater>(
     (edit) => {
-      const { saveDraft, deleteDraft } = useAppStore.getState();
-      const previousDraft = getDraft();
+      const { drafts, saveDraft, deleteDraft } = useAppStore.getState();
+      const previousDraft = drafts[id] ?? uneditedDraft;
       const nextDraft = edit(previousDraft);
       if (isEqual({ ...nextDraft, updatedAt: uneditedDraft.updatedAt }, uneditedDraft))
         void deleteDraft(id);
       else void saveDraft({ ...nextDraft, updatedAt: getTimestamp() });
       return previousDraft;
     },
-    [id, uneditedDraft, getDraft],
+    [id, uneditedDraft],
   );
 
   return {

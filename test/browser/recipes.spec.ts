@@ -184,3 +184,13 @@ test('a row that is swiped again while it closes offers Delete', async ({ page }
   }
   await expect(getButton(page, 'Delete Roast')).toBeVisible();
 });
+
+test('two presses of Save before a render keep the edit', async ({ page }) => {
+  await openApp(page, `/recipes/${recipe.id}`, { recipes: [recipe] });
+  await fillFields(page, { Name: 'Wedges' });
+  await getButton(page, 'Save').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await expect.poll(() => readStoredRecords(page, 'recipes')).toMatchObject([{ name: 'Wedges' }]);
+});

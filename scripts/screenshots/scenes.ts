@@ -1,8 +1,10 @@
 import { LONG_RECIPE_ID } from '@/dev/generatedData';
 import { createSampleId } from '@/dev/sampleData';
 import { getBasicProductId } from '@/domain/food';
+import backup from '@/test/fixtures/backup-v1.json';
 
 import {
+  chooseBackupFile,
   chooseCsvFile,
   failOnlineRequests,
   failStorageWrites,
@@ -22,6 +24,7 @@ function defineScene(name: string, dataSet: DataSetName, path: string, ...steps:
   return { name, dataSet, path, steps };
 }
 
+const ONE_ROW_CSV = 'Date,Weight (kg)\n2026-03-02,77';
 const BODY_FAT_PATH = '/calculators/body-fat';
 const RECIPE_PATH = `/recipes/${createSampleId('recipe', 0)}`;
 const BUTTER_PATH = `/products/${getBasicProductId('01001')}`;
@@ -249,6 +252,24 @@ export const SCENES: Scene[] = [
   defineScene('profile', 'imperial', '/profile'),
   defineScene('profile-data', 'sample', '/profile', scrollToText('Your data')),
   defineScene('profile-failed', 'sample', '/profile', failStorageWrites, pressControl('Save')),
+  defineScene(
+    'import-columns',
+    'empty',
+    '/journal/import',
+    chooseCsvFile(ONE_ROW_CSV),
+    pressControl('Change columns'),
+  ),
+  defineScene(
+    'import-done',
+    'empty',
+    '/journal/import',
+    chooseCsvFile(ONE_ROW_CSV),
+    pressControl('Import'),
+  ),
+  defineScene('restore', 'empty', '/profile', chooseBackupFile(JSON.stringify(backup))),
+  defineScene('restore-conflict', 'sample', '/profile', chooseBackupFile(JSON.stringify(backup))),
+  defineScene('restore-failed', 'sample', '/profile', chooseBackupFile('{}')),
+  defineScene('erase', 'sample', '/profile', pressControl('Erase')),
   defineScene('about', 'empty', '/about'),
   defineScene('not-found', 'empty', '/nowhere'),
   defineScene('storage-damaged', 'damaged', '/'),

@@ -30,18 +30,22 @@ export function scrollToText(text: string): Step {
       .evaluate((element) => element.parentElement?.parentElement?.scrollIntoView());
 }
 
-export function chooseCsvFile(text: string): Step {
+function chooseFile(buttonName: string, name: string, mimeType: string, text: string): Step {
   return async (page) => {
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
-      pressControl('Choose file')(page),
+      pressControl(buttonName)(page),
     ]);
-    await chooser.setFiles({
-      name: 'weights.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(text),
-    });
+    await chooser.setFiles({ name, mimeType, buffer: Buffer.from(text) });
   };
+}
+
+export function chooseCsvFile(text: string): Step {
+  return chooseFile('Choose file', 'weights.csv', 'text/csv', text);
+}
+
+export function chooseBackupFile(text: string): Step {
+  return chooseFile('Restore', 'backup.json', 'application/json', text);
 }
 
 export const failOnlineRequests: Step = (page) =>

@@ -25,6 +25,7 @@ export function useRecipeDraft(id: string) {
   const updateDraft = useCallback<DraftUpdater>(
     (edit) => {
       const { drafts, saveDraft, deleteDraft } = useAppStore.getState();
+      // Not getDraft, whose new row objects would render every row again on the first edit.
       const previousDraft = drafts[id] ?? uneditedDraft;
       const nextDraft = edit(previousDraft);
       if (isEqual({ ...nextDraft, updatedAt: uneditedDraft.updatedAt }, uneditedDraft))

@@ -34,6 +34,7 @@ export default function JournalRoute() {
           </EmptyState>
         }
         renderContent={(entry) => <EntrySummary entry={entry} unitSystem={unitSystem} />}
+        getKey={({ id }) => id}
         getTestId={({ date }) => `entry-${date}`}
         getDeleteLabel={({ date }) => deleteEntryOn(formatLongDate(date))}
         onOpen={({ id }) => router.navigate(`/journal/${id}`)}

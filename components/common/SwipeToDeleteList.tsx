@@ -16,8 +16,8 @@ type SwipeToDeleteListProps<Item> = {
   /** Enough rows to fill the first screen under `header`. */
   initialRowCount: number;
   renderContent: (item: Item, index: number) => ReactNode;
-  /** Defaults to the id. With position keys, a new search updates the rows instead of remounting. */
-  getKey?: (item: Item, index: number) => string;
+  /** With position keys, a new search updates the rows instead of remounting. */
+  getKey: (item: Item, index: number) => string;
   getTestId?: (item: Item) => string;
   getDeleteLabel: (item: Item) => string;
   onOpen: (item: Item) => void;
@@ -26,14 +26,8 @@ type SwipeToDeleteListProps<Item> = {
 
 const ACTION_WIDTH = 72;
 
-function getId({ id }: { id: string }): string {
-  return id;
-}
-
-export function SwipeToDeleteList<Item extends { id: string }>(
-  props: SwipeToDeleteListProps<Item>,
-) {
-  const { renderContent, getKey = getId, getTestId, getDeleteLabel, onOpen, onDelete } = props;
+export function SwipeToDeleteList<Item>(props: SwipeToDeleteListProps<Item>) {
+  const { renderContent, getKey, getTestId, getDeleteLabel, onOpen, onDelete } = props;
   const [swipedKey, setSwipedKey] = useState<string | null>(null);
   const isSwipingRef = useRef(false);
   const listRef = useRef<SwipeListView<Item>>(null);

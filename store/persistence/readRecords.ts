@@ -20,12 +20,6 @@ const KEY_FILTERS: Record<RecordGroup, (key: string) => boolean> = {
   all: isRecordKey,
 };
 
-function createEmptyGroup(group: RecordGroup): ReadResult['patch'] {
-  const all = createEmptyData();
-  const { profile, entries, ...remaining } = all;
-  return { body: { profile, entries }, remaining, all }[group];
-}
-
 async function readPairs(keys: string[]) {
   try {
     return { pairs: await AsyncStorage.multiGet(keys), failedKeys: [] };
@@ -43,7 +37,7 @@ async function readPairs(keys: string[]) {
   }
 }
 
-/** Returns a patch that replaces all of `group`. Rejects when the storage itself cannot be read. */
+/** Rejects when the storage itself cannot be read. */
 export async function readRecords(group: RecordGroup): Promise<ReadResult> {
   const keys = await AsyncStorage.getAllKeys();
   const { pairs, failedKeys } = await readPairs(keys.filter(KEY_FILTERS[group]));
@@ -56,11 +50,10 @@ export async function readRecords(group: RecordGroup): Promise<ReadResult> {
     group === 'remaining' ? await mapInSlices(pairs, parseStoredPair) : pairs.map(parseStoredPair);
   const result = createReadResult(createEmptyData(), parsedPairs);
   return {
-    patch: { ...createEmptyGroup(group), ...result.patch },
+    ...result,
     unreadableRecords: [
       ...result.unreadableRecords,
       ...failedKeys.map((key) => ({ key, rawValue: null })),
     ],
-    hasNewerVersion: result.hasNewerVersion,
   };
 }

@@ -17,8 +17,8 @@ export function isRecordKey(key: string): boolean {
   return key.startsWith(KEY_PREFIX) && !key.startsWith(QUARANTINE_PREFIX);
 }
 
-const PROFILE_KEY = `${KEY_PREFIX}profile`;
-const ENTRY_KEY_PREFIX = `${KEY_PREFIX}entries/`;
+const PROFILE_KEY = formatRecordKey({ name: 'profile', id: null });
+const ENTRY_KEY_PREFIX = formatRecordKey({ name: 'entries', id: '' });
 
 /** True for the profile and the journal entries, which are all that the first screen reads. */
 export function isBodyRecordKey(key: string): boolean {

@@ -6,6 +6,7 @@ import {
   type UnreadableRecord,
 } from '../persistence/parseRecords';
 import { readRecords, type RecordGroup } from '../persistence/readRecords';
+import { createEmptyData } from '../storedData';
 
 export type LoadSlice = {
   /** "partial": only the profile and the journal are loaded. Nothing is written unless "ready". */
@@ -33,7 +34,12 @@ export const createLoadSlice: SliceCreator<LoadSlice> = (set, get) => {
 
   async function loadAllRecords(): Promise<void> {
     const { patch, unreadableRecords, hasNewerVersion } = await readRecords('all');
-    set({ ...patch, unreadableRecords, loadStatus: hasNewerVersion ? 'newerVersion' : 'ready' });
+    set({
+      ...createEmptyData(),
+      ...patch,
+      unreadableRecords,
+      loadStatus: hasNewerVersion ? 'newerVersion' : 'ready',
+    });
   }
 
   async function loadStage(group: keyof typeof LOAD_STAGES): Promise<void> {

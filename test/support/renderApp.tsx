@@ -3,9 +3,8 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { createStorageItems } from '@/dev/storageItems';
 import { OnlineLookupContext } from '@/hooks/useOnlineLookup';
 import { createOnlineLookup } from '@/services/onlineLookup';
-import { useAppStore } from '@/store/useAppStore';
 
-import { storedItems } from './fakeAsyncStorage';
+import { resetStore } from './resetStore';
 import { createStubFoodSource } from './stubFoodSource';
 
 // Longer than a double tap.
@@ -18,9 +17,7 @@ export async function advanceTime(durationMs = 50) {
 
 /** Launches the whole app at `url`, with `records` already in storage. */
 export async function renderApp(url, records = {}, foodSource = createStubFoodSource()) {
-  for (const [key, value] of Object.entries(createStorageItems(records)))
-    storedItems.set(key, value);
-  useAppStore.setState(useAppStore.getInitialState(), true);
+  resetStore(createStorageItems(records));
 
   const lookup = createOnlineLookup(foodSource);
   const wrapper = ({ children }) => (

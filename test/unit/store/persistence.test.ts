@@ -5,6 +5,7 @@ import { useAppStore } from '@/store/useAppStore';
 import frozenItems from '../../fixtures/store-v1.json';
 import { buildEntry, buildProduct, buildProfile, buildRecipe } from '../../support/builders';
 import { fakeAsyncStorage, storedItems } from '../../support/fakeAsyncStorage';
+import { resetStore } from '../../support/resetStore';
 
 const PROFILE_KEY = 'tapespoon/profile';
 const DAMAGED_VALUE = '{"version":1,"data":{"sex"';
@@ -12,10 +13,8 @@ const DAMAGED_VALUE = '{"version":1,"data":{"sex"';
 const entry = buildEntry('2026-03-01', { weightKg: 80 });
 const { getState } = useAppStore;
 
-/** Starts from an empty memory, as after a kill, with `items` added to the storage. */
 async function launchStore(items = {}) {
-  for (const [key, value] of Object.entries(items)) storedItems.set(key, value);
-  useAppStore.setState(useAppStore.getInitialState(), true);
+  resetStore(items);
   await getState().loadRecords('all');
   return getState();
 }

@@ -4,6 +4,7 @@ import { useAppStore } from '@/store/useAppStore';
 import frozenItems from '../../fixtures/store-v1.json';
 import { buildEntry, buildProduct, buildProfile } from '../../support/builders';
 import { fakeAsyncStorage, storedItems } from '../../support/fakeAsyncStorage';
+import { resetStore } from '../../support/resetStore';
 
 const profile = buildProfile();
 const entry = buildEntry('2026-03-01', { weightKg: 80 });
@@ -13,8 +14,7 @@ const items = createStorageItems({ profile, entries: [entry], products: [product
 const { getState } = useAppStore;
 
 async function loadGroups(storageItems, groups) {
-  for (const [key, value] of Object.entries(storageItems)) storedItems.set(key, value);
-  useAppStore.setState(useAppStore.getInitialState(), true);
+  resetStore(storageItems);
   for (const group of groups) await getState().loadRecords(group);
   return getState();
 }
